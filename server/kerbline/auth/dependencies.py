@@ -1,0 +1,36 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from kerbline.auth.access_tokens import AccessTokenClaims, decode_access_token
+from kerbline.core.errors import AccountDeactivatedError, UnauthenticatedError
+from kerbline.core.resources import AppResources, DatabaseSession
+from kerbline.users.models import User
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def get_token_claims(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    resources: AppResources,
+) -> AccessTokenClaims:
+    if credentials is None:
+        raise UnauthenticatedError("Authorization header with a bearer token is missing")
+    return decode_access_token(resources.settings, credentials.credentials)
+
+
+TokenClaims = Annotated[AccessTokenClaims, Depends(get_token_claims)]
+
+
+async def get_current_user(claims: TokenClaims, session: DatabaseSession) -> User:
+    """Load the user row on every request, so deactivation and role changes apply at once."""
+    user = await session.get(User, claims.user_id)
+    if user is None:
+        raise UnauthenticatedError(f"user {claims.user_id} does not exist")
+    if not user.active:
+        raise AccountDeactivatedError(f"user {user.id} is deactivated")
+    return user
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -1,0 +1,65 @@
+import logging
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request, Response
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from kerbline.core.errors import (
+    ApiError,
+    FieldError,
+    InternalError,
+    PayloadTooLargeError,
+    ServiceUnavailableError,
+    ValidationFailedError,
+)
+
+MAX_FIELD_ERROR_COUNT = 20
+
+logger = logging.getLogger(__name__)
+
+
+def create_error_response(error: ApiError) -> Response:
+    body = {name: value for name, value in error.body.model_dump().items() if value is not None}
+    return JSONResponse(body, error.status_code, error.headers)
+
+
+def convert_validation_error(error: RequestValidationError) -> ValidationFailedError:
+    field_errors = []
+    details = []
+    for item in error.errors()[:MAX_FIELD_ERROR_COUNT]:
+        # The first location element is "body", "query", "path" or "header".
+        field = ".".join(str(part) for part in item["loc"][1:]) or item["loc"][0]
+        field_errors.append(FieldError(field=field, code=item["type"]))
+        details.append(f"{field}: {item['msg']}")
+    return ValidationFailedError("; ".join(details), field_errors=field_errors)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(request: Request, error: ApiError) -> Response:
+        return create_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+        return create_error_response(convert_validation_error(error))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_exception(request: Request, error: HTTPException) -> Response:
+        if error.status_code == PayloadTooLargeError.status_code:
+            return create_error_response(PayloadTooLargeError(error.detail))
+        code = HTTPStatus(error.status_code).name.lower()
+        return JSONResponse({"code": code, "detail": error.detail}, error.status_code)
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(request: Request, error: Exception) -> Response:
+        logger.error("Database request failed", exc_info=error)
+        return create_error_response(ServiceUnavailableError("the database is unavailable"))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> Response:
+        return create_error_response(InternalError("the request failed on the server"))

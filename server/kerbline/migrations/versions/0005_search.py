@@ -1,0 +1,8 @@
+"""Add search and insights indexes"""
+
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,66 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from kerbline.core.schemas import FreeText, Latitude, Longitude, Schema, ShortText, Version
+from kerbline.inspections.schemas import DrawingResponse, OffenceResponse, SheetResponse
+from kerbline.media.schemas import MediaResponse
+from kerbline.reports.models import ReportSource, ReportStatus
+from kerbline.reports.values import (
+    Approval,
+    CloseReason,
+    Closure,
+    Collection,
+    CollectionFailure,
+    Hold,
+    Notice,
+    Reinspection,
+)
+
+
+class ReportPosition(Schema):
+    lat: Latitude
+    lng: Longitude
+    address: ShortText | None = None
+
+
+class ReportUpdateRequest(ReportPosition):
+    version: Version
+
+
+class CloseRequest(Schema):
+    reason_code: CloseReason
+    note: FreeText = ""
+
+
+class ReportResponse(Schema):
+    id: UUID
+    area_id: UUID
+    reference_number: str
+    source: ReportSource
+    external_id: str | None
+    lat: float
+    lng: float
+    address: str
+    citizen_description: str | None
+    citizen_photo_urls: list[str] = Field(default=[])
+    status: ReportStatus
+    duplicate_of_id: UUID | None
+    submitted_by: UUID | None
+    submitted_at: datetime | None
+    approval: Approval | None
+    closure: Closure | None
+    hold: Hold | None
+    notice: Notice | None
+    reinspection: Reinspection | None
+    collection: Collection | None
+    collection_failure: CollectionFailure | None
+    created_at: datetime
+    updated_at: datetime
+    ended_at: datetime | None
+    version: int
+    sheet: SheetResponse | None
+    offences: list[OffenceResponse]
+    drawing: DrawingResponse | None
+    media: list[MediaResponse]

@@ -1,0 +1,104 @@
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import ColumnElement, and_, literal, or_, select, tuple_
+
+from kerbline.areas.context import ActorRole, AreaContext
+from kerbline.areas.models import Area, AreaCounter
+from kerbline.operations.models import Operation
+from kerbline.operations.schemas import OperationResponse
+from kerbline.reports.models import Report
+from kerbline.reports.visibility import build_visibility_filter, serialize_report
+from kerbline.sync.cursor import MAX_UUID, Cursor, CursorExpiredError, decode_cursor, encode_cursor
+from kerbline.sync.schemas import DeltaResponse
+
+PAGE_SIZE = 500
+RETENTION_PERIOD = timedelta(days=30)
+
+
+def build_retention_filter(model: type[Report] | type[Operation]) -> ColumnElement[bool]:
+    return or_(model.ended_at.is_(None), model.ended_at > datetime.now(UTC) - RETENTION_PERIOD)
+
+
+async def list_changed_reports(
+    context: AreaContext, cursor: Cursor, latest_number: int
+) -> list[tuple[Report, bool]]:
+    """Return one page of reports after `cursor`, each with whether the phone should keep it."""
+    is_kept = and_(build_visibility_filter(context), build_retention_filter(Report))
+    may_be_cached = Report.change_number > cursor.first_sync_number
+    if context.actor_role == ActorRole.OPERATOR:
+        may_be_cached = and_(may_be_cached, Report.approved_at.is_not(None))
+    rows = await context.session.execute(
+        select(Report, is_kept)
+        .where(
+            Report.area_id == context.area_id,
+            tuple_(Report.change_number, Report.id)
+            > tuple_(literal(cursor.change_number), literal(cursor.report_id)),
+            Report.change_number <= latest_number,
+            or_(is_kept, may_be_cached),
+        )
+        .order_by(Report.change_number, Report.id)
+        .limit(PAGE_SIZE)
+    )
+    return [(report, should_keep) for report, should_keep in rows]
+
+
+async def list_changed_operations(context: AreaContext, cursor: Cursor) -> Sequence[Operation]:
+    if context.actor_role != ActorRole.OPERATOR:
+        return []
+    operations = await context.session.scalars(
+        select(Operation).where(
+            Operation.area_id == context.area_id,
+            Operation.change_number > cursor.operation_change_number,
+            or_(
+                build_retention_filter(Operation),
+                Operation.change_number > cursor.first_sync_number,
+            ),
+        )
+    )
+    return operations.all()
+
+
+async def read_delta(context: AreaContext, since: str | None) -> DeltaResponse:
+    result = await context.session.execute(
+        select(AreaCounter.change_number, AreaCounter.epoch, Area.version)
+        .join(Area)
+        .where(AreaCounter.area_id == context.area_id)
+    )
+    latest_number, epoch, area_version = result.one()
+
+    if since:
+        cursor = decode_cursor(since)
+    else:
+        cursor = Cursor(
+            epoch=epoch,
+            role=context.actor_role,
+            change_number=0,
+            first_sync_number=latest_number,
+            operation_change_number=0,
+        )
+    if (cursor.epoch, cursor.role) != (epoch, context.actor_role):
+        raise CursorExpiredError("since was issued for another area, role or database epoch")
+    if cursor.change_number > latest_number:
+        raise CursorExpiredError("since is ahead of the area's change number")
+
+    is_current = (cursor.change_number, cursor.report_id) == (latest_number, MAX_UUID)
+    rows = [] if is_current else await list_changed_reports(context, cursor, latest_number)
+    has_more = len(rows) == PAGE_SIZE
+    operations = [] if is_current or has_more else await list_changed_operations(context, cursor)
+
+    if has_more:
+        last_report, _ = rows[-1]
+        cursor.change_number, cursor.report_id = last_report.change_number, last_report.id
+    else:
+        cursor.change_number, cursor.report_id = latest_number, MAX_UUID
+        cursor.operation_change_number = latest_number
+
+    return DeltaResponse(
+        reports=[serialize_report(context, report) for report, is_kept in rows if is_kept],
+        removed_ids=[report.id for report, is_kept in rows if not is_kept],
+        operations=[OperationResponse.model_validate(operation) for operation in operations],
+        area_version=area_version,
+        cursor=encode_cursor(cursor),
+        has_more=has_more,
+    )
