@@ -1,10 +1,12 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from kerbline.auth.access_tokens import AccessTokenClaims, decode_access_token
-from kerbline.core.errors import AccountDeactivatedError, UnauthenticatedError
+from kerbline.auth.refresh_tokens import check_active
+from kerbline.auth.throttle import Throttle
+from kerbline.core.errors import UnauthenticatedError
 from kerbline.core.resources import AppResources, DatabaseSession
 from kerbline.users.models import User
 
@@ -28,9 +30,18 @@ async def get_current_user(claims: TokenClaims, session: DatabaseSession) -> Use
     user = await session.get(User, claims.user_id)
     if user is None:
         raise UnauthenticatedError(f"user {claims.user_id} does not exist")
-    if not user.active:
-        raise AccountDeactivatedError(f"user {user.id} is deactivated")
+    check_active(user)
     return user
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_throttle(
+    request: Request, session: DatabaseSession, resources: AppResources
+) -> Throttle:
+    client_host = request.client.host if request.client else ""
+    return Throttle(session, resources.settings.secret_key, client_host)
+
+
+ClientThrottle = Annotated[Throttle, Depends(get_throttle)]

@@ -28,3 +28,4 @@ class User(Base):
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
     version: Mapped[int] = mapped_column(default=1)
+    anonymised_at: Mapped[datetime | None]

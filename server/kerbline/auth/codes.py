@@ -1,0 +1,12 @@
+import hashlib
+import secrets
+
+
+def generate_code() -> str:
+    """Return 128 random bits in hexadecimal, which a long press selects as one word."""
+    return secrets.token_hex(16)
+
+
+def hash_code(code: str) -> str:
+    """A fast hash is sufficient, because a random code cannot be guessed from a word list."""
+    return hashlib.sha256(code.encode()).hexdigest()
