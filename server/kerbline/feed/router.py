@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
+import kerbline.feed.ingest  # noqa: F401
+
 router = APIRouter(tags=["feed"])
