@@ -4,6 +4,7 @@ from sqlalchemy import BigInteger, ForeignKey, Identity, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from kerbline.areas.geometry import Ring
 from kerbline.core.database import Base
 
 DEFAULT_NOTICE_PERIOD_DAYS = 7
@@ -17,11 +18,14 @@ class Area(Base):
     timezone: Mapped[str]
     notice_period_days: Mapped[int] = mapped_column(default=DEFAULT_NOTICE_PERIOD_DAYS)
     # Rings of [lat, lng], combined by the even-odd rule. Loaded only on request.
-    rings: Mapped[list[list[tuple[float, float]]]] = mapped_column(
-        JSONB, deferred=True, deferred_raiseload=True
+    rings: Mapped[list[Ring]] = mapped_column(JSONB, deferred=True, deferred_raiseload=True)
+    # What members display and cache in place of large `rings`; otherwise None.
+    simplified_rings: Mapped[list[Ring] | None] = mapped_column(
+        JSONB(none_as_null=True), deferred=True, deferred_raiseload=True
     )
-    # The same shape as WKB, for coverage checks.
+    # The exact shape as WKB, for coverage checks.
     boundary: Mapped[bytes] = mapped_column(deferred=True, deferred_raiseload=True)
+    address_count: Mapped[int] = mapped_column(server_default="0")
     version: Mapped[int] = mapped_column(default=1)
 
 

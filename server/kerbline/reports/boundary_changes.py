@@ -1,0 +1,109 @@
+"""Edits an area and keeps `Report.is_in_area` in step with its boundary."""
+
+import asyncio
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
+
+from kerbline.areas.context import AreaContext, AreaWrite, begin_area_write
+from kerbline.areas.geometry import Boundary, Ring, build_boundary, compute_coverage
+from kerbline.areas.schemas import AreaUpdateRequest, BoundaryPreviewResponse
+from kerbline.areas.service import get_area, serialize_area, set_boundary
+from kerbline.core.errors import ApiError, InvalidFieldError, VersionConflictError
+from kerbline.reports.models import Report, ReportStatus
+
+# Hiding such a report would leave an authorised removal that nobody can see or hold.
+BLOCKING_STATUSES = (ReportStatus.APPROVED, ReportStatus.SCHEDULED)
+# Other requests are served between batches.
+BATCH_SIZE = 5_000
+
+
+class BoundaryHidesApprovedReportsError(ApiError):
+    status_code = 409
+    code = "boundary_hides_approved_reports"
+
+
+@dataclass
+class CoverageChange:
+    hidden_ids: list[UUID] = field(default_factory=list)
+    restored_ids: list[UUID] = field(default_factory=list)
+    blocking_count: int = 0
+
+
+async def compute_coverage_change(context: AreaContext, boundary: Boundary) -> CoverageChange:
+    change = CoverageChange()
+    result = await context.session.stream(
+        select(Report.id, Report.lat, Report.lng, Report.is_in_area, Report.status).where(
+            Report.area_id == context.area_id
+        )
+    )
+    async for rows in result.partitions(BATCH_SIZE):
+        lats, lngs = [row.lat for row in rows], [row.lng for row in rows]
+        coverage = await asyncio.to_thread(compute_coverage, boundary.geometry, lats, lngs)
+        for row, is_covered in zip(rows, coverage, strict=True):
+            if row.is_in_area and not is_covered:
+                change.hidden_ids.append(row.id)
+                change.blocking_count += row.status in BLOCKING_STATUSES
+            elif is_covered and not row.is_in_area:
+                change.restored_ids.append(row.id)
+    return change
+
+
+async def preview_boundary(context: AreaContext, rings: Sequence[Ring]) -> BoundaryPreviewResponse:
+    change = await compute_coverage_change(context, await asyncio.to_thread(build_boundary, rings))
+    return BoundaryPreviewResponse(
+        hidden_count=len(change.hidden_ids), blocking_count=change.blocking_count
+    )
+
+
+async def apply_coverage_change(write: AreaWrite, change: CoverageChange) -> None:
+    """Flip and stamp the changed reports; the bulk form of `stamp_report`."""
+    if change.blocking_count:
+        raise BoundaryHidesApprovedReportsError(
+            f"the boundary excludes {change.blocking_count} approved or scheduled reports"
+        )
+    await write.session.execute(
+        update(Report)
+        .where(Report.id == any_(literal(change.hidden_ids + change.restored_ids, ARRAY(Uuid))))
+        .values(
+            is_in_area=~Report.is_in_area,
+            version=Report.version + 1,
+            change_number=write.change_number,
+            updated_at=write.now,
+        )
+        .execution_options(synchronize_session=False)
+    )
+
+
+async def build_requested_boundary(
+    context: AreaContext, request: AreaUpdateRequest
+) -> Boundary | None:
+    """Return None to keep the boundary, also when `request` echoes its simplified display form."""
+    if request.polygon is None:
+        if request.additional_rings:
+            raise InvalidFieldError("polygon", "missing", "additionalRings requires polygon")
+        return None
+    rings = [request.polygon, *request.additional_rings]
+    if rings == (await serialize_area(context)).list_rings():
+        return None
+    return await asyncio.to_thread(build_boundary, rings)
+
+
+async def update_area(context: AreaContext, request: AreaUpdateRequest) -> None:
+    boundary = await build_requested_boundary(context, request)
+    write = await begin_area_write(context)
+    area = await get_area(write)
+    # The session may hold the row from before the lock.
+    await write.session.refresh(area)
+    if request.version != area.version:
+        raise VersionConflictError(request.version, await serialize_area(write))
+    if boundary:
+        await apply_coverage_change(write, await compute_coverage_change(write, boundary))
+        set_boundary(area, boundary)
+    area.name = request.name
+    area.timezone = request.timezone
+    if request.notice_period_days is not None:
+        area.notice_period_days = request.notice_period_days
+    area.version += 1
