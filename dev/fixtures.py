@@ -1,0 +1,48 @@
+"""Routes with which the app's tests set up their own data."""
+
+import secrets
+from typing import Any
+
+from fastapi import APIRouter
+
+from dev.seed.town import TOWN, create_town_area
+from kerbline.auth.passwords import hash_password
+from kerbline.core.resources import DatabaseSession
+from kerbline.users.models import Role
+from kerbline.users.service import create_user
+
+FIXTURE_USERS = {
+    "agent": ("Test Agent", Role.AGENT),
+    "secondAgent": ("Second Agent", Role.AGENT),
+    "approver": ("Test Approver", Role.APPROVER),
+    "operator": ("Test Operator", Role.OPERATOR),
+    "admin": ("Test Admin", Role.ADMIN),
+    "unassigned": ("Unassigned Agent", Role.AGENT),
+}
+
+router = APIRouter()
+
+
+@router.post("/areas")
+async def create_fixture_area(session: DatabaseSession) -> dict[str, Any]:
+    password = secrets.token_urlsafe(16)
+    password_hash = await hash_password(password)
+    area = await create_town_area(session)
+    users = {}
+    for key, (display_name, role) in FIXTURE_USERS.items():
+        user = await create_user(
+            session,
+            email=f"{key}-{area.id.hex[:12]}@example.com",
+            display_name=display_name,
+            password_hash=password_hash,
+            role=role,
+            area_id=None if key == "unassigned" else area.id,
+        )
+        users[key] = {"id": user.id, "email": user.email}
+    lat, lng = TOWN.center
+    return {
+        "areaId": area.id,
+        "center": {"lat": lat, "lng": lng},
+        "password": password,
+        "users": users,
+    }
