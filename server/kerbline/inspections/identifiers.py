@@ -7,6 +7,10 @@ from pydantic_core import PydanticCustomError
 
 PLATE_PATTERN = re.compile(r"(?:[^\W_]|-){4,12}")
 VIN_PATTERN = re.compile(r"[A-Z0-9]{5,17}")
+PLACEHOLDER_KEY_PATTERN = re.compile(
+    r"X*|0+|NA|NIL|NONE|NULL|UNK|UNKNOWN|NOTKNOWN|MISSING|UNREADABLE|ILLEGIBLE|NOTVISIBLE"
+    r"|NOPLATES?|NOTAGS?|NOREG"
+)
 
 
 def normalize_plate(text: str | None) -> str | None:
@@ -27,3 +31,9 @@ def normalize_vin(text: str | None) -> str | None:
     if not VIN_PATTERN.fullmatch(vin):
         raise PydanticCustomError("invalid_vin", "expected 5 to 17 letters or digits")
     return vin
+
+
+def compute_plate_key(plate: str | None) -> str | None:
+    """Return the form in which plates are compared, or None when `plate` identifies no vehicle."""
+    key = re.sub(r"[\W_]", "", unicodedata.normalize("NFC", (plate or "").upper()))
+    return None if PLACEHOLDER_KEY_PATTERN.fullmatch(key) else key

@@ -5,9 +5,10 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from kerbline.core.database import Base
+from kerbline.inspections.identifiers import compute_plate_key
 
 
 class VehicleType(StrEnum):
@@ -60,6 +61,7 @@ class VehicleSheet(Base):
 
     report_id: Mapped[UUID] = mapped_column(ForeignKey("reports.id"), primary_key=True)
     plate: Mapped[str | None]
+    plate_key: Mapped[str | None] = mapped_column(index=True)
     vin: Mapped[str | None]
     make: Mapped[str]
     model: Mapped[str]
@@ -72,6 +74,11 @@ class VehicleSheet(Base):
     updated_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     updated_at: Mapped[datetime]
     version: Mapped[int]
+
+    @validates("plate")
+    def update_plate_key(self, attribute_name: str, plate: str | None) -> str | None:
+        self.plate_key = compute_plate_key(plate)
+        return plate
 
 
 class Offence(Base):

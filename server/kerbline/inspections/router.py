@@ -14,16 +14,22 @@ from kerbline.core.errors import (
     VersionConflictError,
     describe_errors,
 )
-from kerbline.inspections import approval, evidence
+from kerbline.inspections import approval, drawings, evidence, notices
 from kerbline.inspections.schemas import (
     DecisionRequest,
+    DrawingRequest,
+    NoticeRequest,
     OffenceCreateRequest,
     OffenceUpdateRequest,
+    ReinspectionRequest,
+    SavedDrawingResponse,
     SavedOffenceResponse,
     SavedSheetResponse,
     SheetRequest,
     SheetResponse,
+    WithdrawalRequest,
 )
+from kerbline.reports.changes import ReportHeldError
 from kerbline.reports.schemas import ReportResponse
 from kerbline.reports.visibility import get_report, serialize_report, serialize_sheet
 
@@ -74,6 +80,36 @@ async def update_offence(
     )
 
 
+@router.put("/drawing", responses=VERSIONED_WRITE_ERRORS)
+async def save_drawing(
+    report_id: UUID, body: DrawingRequest, write: AgentWrite, idempotency: RequestIdempotency
+) -> SavedDrawingResponse:
+    report = await get_report(write, report_id)
+    return await idempotency.run_once(
+        SavedDrawingResponse, lambda: drawings.save_drawing(write, report, body)
+    )
+
+
+@router.post("/notice", responses=describe_errors(InvalidStatusError))
+async def record_notice(
+    report_id: UUID, body: NoticeRequest, write: AgentWrite, idempotency: RequestIdempotency
+) -> ReportResponse:
+    report = await get_report(write, report_id)
+    if await idempotency.claim_key():
+        await notices.record_notice(write, report, body)
+    return serialize_report(write, report)
+
+
+@router.post("/reinspection", responses=describe_errors(InvalidStatusError))
+async def record_reinspection(
+    report_id: UUID, body: ReinspectionRequest, write: AgentWrite, idempotency: RequestIdempotency
+) -> ReportResponse:
+    report = await get_report(write, report_id)
+    if await idempotency.claim_key():
+        notices.record_reinspection(write, report, body)
+    return serialize_report(write, report)
+
+
 @router.post(
     "/submit", responses=describe_errors(InvalidStatusError, approval.IncompleteReportError)
 )
@@ -86,11 +122,26 @@ async def submit_report(
     return serialize_report(write, report)
 
 
-@router.post("/decision", responses=VERSIONED_WRITE_ERRORS)
+@router.post(
+    "/decision",
+    responses=describe_errors(
+        VersionConflictError, InvalidStatusError, ReportHeldError, approval.NoticeRunningError
+    ),
+)
 async def decide_report(
     report_id: UUID, body: DecisionRequest, write: ApproverWrite, idempotency: RequestIdempotency
 ) -> ReportResponse:
     report = await get_report(write, report_id)
     if await idempotency.claim_key():
         approval.decide_report(write, report, body)
+    return serialize_report(write, report)
+
+
+@router.post("/withdraw-approval", responses=describe_errors(InvalidStatusError))
+async def withdraw_approval(
+    report_id: UUID, body: WithdrawalRequest, write: ApproverWrite, idempotency: RequestIdempotency
+) -> ReportResponse:
+    report = await get_report(write, report_id)
+    if await idempotency.claim_key():
+        approval.withdraw_approval(write, report, body.note)
     return serialize_report(write, report)

@@ -142,3 +142,19 @@ class DecisionRequest(Schema):
     confirm_running_notice: bool = Field(
         default=False, description="Must be true to approve before the notice period ends."
     )
+
+
+class WithdrawalRequest(Schema):
+    note: FreeText
+
+
+class NoticeRequest(Schema):
+    photo_id: UUID = Field(description="A photo uploaded with purpose notice.")
+    placed_at: Instant
+
+
+class ReinspectionRequest(Schema):
+    observed_at: Instant
+    photo_id: UUID | None = Field(
+        default=None, description="A photo uploaded with purpose reinspection."
+    )

@@ -29,6 +29,8 @@ class Media(Base):
     report_id: Mapped[UUID] = mapped_column(ForeignKey("reports.id"), index=True)
     kind: Mapped[MediaKind]
     purpose: Mapped[MediaPurpose]
+    # Names the file in the media directory. Unlike `id`, no client chooses it.
+    file_id: Mapped[UUID] = mapped_column(unique=True)
     content_type: Mapped[str]
     # Digest of the stored file.
     sha256: Mapped[str]

@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from fastapi import UploadFile
 from pydantic import Field
 
 from kerbline.core.schemas import ReportVersionMixin, Schema
@@ -18,3 +19,17 @@ class MediaResponse(Schema):
 
 class SavedMediaResponse(MediaResponse, ReportVersionMixin):
     pass
+
+
+class UploadRequest(Schema):
+    report_id: UUID
+    kind: MediaKind
+    file: UploadFile
+    id: UUID | None = Field(default=None, description="A repeated id returns the existing record.")
+    purpose: MediaPurpose = MediaPurpose.INSPECTION
+
+
+class MediaRemoval(Schema):
+    """What a replay of a deletion needs once the media row is gone."""
+
+    report_id: UUID

@@ -41,7 +41,7 @@ class OperationStop(Base):
     )
 
     operation_id: Mapped[UUID] = mapped_column(ForeignKey("operations.id"), primary_key=True)
-    report_id: Mapped[UUID] = mapped_column(ForeignKey("reports.id"), primary_key=True)
+    report_id: Mapped[UUID] = mapped_column(ForeignKey("reports.id"), primary_key=True, index=True)
     index: Mapped[int]
     state: Mapped[StopState]
     updated_at: Mapped[dt.datetime]

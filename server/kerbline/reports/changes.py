@@ -4,11 +4,16 @@ from dataclasses import dataclass
 from typing import Any
 
 from kerbline.areas.context import AreaWrite
-from kerbline.core.errors import InvalidStatusError
+from kerbline.core.errors import ApiError, InvalidStatusError
 from kerbline.history.models import EventType
 from kerbline.history.service import add_event
-from kerbline.reports.models import EDITABLE_STATUSES, TERMINAL_STATUSES, Report
+from kerbline.reports.models import TERMINAL_STATUSES, UNAPPROVED_STATUSES, Report
 from kerbline.reports.models import ReportStatus as Status
+
+
+class ReportHeldError(ApiError):
+    status_code = 409
+    code = "report_held"
 
 
 @dataclass(frozen=True)
@@ -23,7 +28,7 @@ TRANSITIONS = {
     EventType.APPROVED: Transition((Status.SUBMITTED,), Status.APPROVED),
     EventType.REJECTED: Transition((Status.SUBMITTED,), Status.INSPECTED),
     EventType.APPROVAL_WITHDRAWN: Transition((Status.APPROVED,), Status.INSPECTED),
-    EventType.CLOSED: Transition((*EDITABLE_STATUSES, Status.SUBMITTED), Status.CLOSED_INVALID),
+    EventType.CLOSED: Transition(UNAPPROVED_STATUSES, Status.CLOSED_INVALID),
     EventType.SCHEDULED: Transition((Status.APPROVED,), Status.SCHEDULED),
     EventType.UNSCHEDULED: Transition((Status.SCHEDULED,), Status.APPROVED),
     EventType.COLLECTION_FAILED: Transition((Status.SCHEDULED,), Status.APPROVED),
@@ -42,6 +47,13 @@ def check_status(report: Report, expected_statuses: tuple[Status, ...]) -> None:
         raise InvalidStatusError(
             f"report {report.reference_number} has status {report.status}; "
             f"expected {' or '.join(expected_statuses)}"
+        )
+
+
+def check_not_held(report: Report) -> None:
+    if report.hold:
+        raise ReportHeldError(
+            f"report {report.reference_number} has a hold with reasonCode {report.hold.reason_code}"
         )
 
 

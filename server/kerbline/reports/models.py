@@ -37,6 +37,8 @@ class ReportStatus(StrEnum):
 
 TERMINAL_STATUSES = (ReportStatus.COLLECTED, ReportStatus.NOT_FOUND, ReportStatus.CLOSED_INVALID)
 EDITABLE_STATUSES = (ReportStatus.NEW, ReportStatus.INSPECTED)
+UNAPPROVED_STATUSES = (*EDITABLE_STATUSES, ReportStatus.SUBMITTED)
+OPEN_STATUSES = (*UNAPPROVED_STATUSES, ReportStatus.APPROVED, ReportStatus.SCHEDULED)
 OPERATOR_STATUSES = (
     ReportStatus.APPROVED,
     ReportStatus.SCHEDULED,
@@ -51,6 +53,7 @@ class Report(Base):
         UniqueConstraint("area_id", "reference_number"),
         UniqueConstraint("area_id", "external_id"),
         Index(None, "area_id", "change_number", "id"),
+        Index(None, "area_id", "lat", "lng"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

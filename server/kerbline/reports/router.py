@@ -1,8 +1,9 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
-from kerbline.areas.dependencies import AgentWrite, MemberContext, RequestIdempotency
+from kerbline.areas.dependencies import AgentWrite, MemberContext, RequestIdempotency, StaffContext
 from kerbline.areas.service import OutsideAreaError
 from kerbline.core.errors import (
     InvalidStatusError,
@@ -12,20 +13,24 @@ from kerbline.core.errors import (
 )
 from kerbline.history.schemas import HistoryEventResponse
 from kerbline.history.service import list_events
-from kerbline.reports import service
+from kerbline.reports import duplicates, service
+from kerbline.reports.changes import ReportHeldError
 from kerbline.reports.schemas import (
     CloseRequest,
+    DuplicateRequest,
+    RelatedReportsQuery,
+    RelatedReportsResponse,
     ReportPosition,
     ReportResponse,
     ReportUpdateRequest,
 )
 from kerbline.reports.visibility import get_report, serialize_report
 
-router = APIRouter(prefix="/reports", tags=["reports"])
+router = APIRouter(tags=["reports"])
 
 
 @router.post(
-    "", status_code=201, responses=describe_errors(ValidationFailedError, OutsideAreaError)
+    "/reports", status_code=201, responses=describe_errors(ValidationFailedError, OutsideAreaError)
 )
 async def create_report(
     body: ReportPosition, write: AgentWrite, idempotency: RequestIdempotency
@@ -36,13 +41,13 @@ async def create_report(
     return await idempotency.run_once(ReportResponse, create_and_serialize)
 
 
-@router.get("/{report_id}")
+@router.get("/reports/{report_id}")
 async def read_report(report_id: UUID, context: MemberContext) -> ReportResponse:
     return serialize_report(context, await get_report(context, report_id))
 
 
 @router.patch(
-    "/{report_id}",
+    "/reports/{report_id}",
     responses=describe_errors(
         VersionConflictError, InvalidStatusError, ValidationFailedError, OutsideAreaError
     ),
@@ -56,7 +61,7 @@ async def correct_position(
     return serialize_report(write, report)
 
 
-@router.post("/{report_id}/close", responses=describe_errors(InvalidStatusError))
+@router.post("/reports/{report_id}/close", responses=describe_errors(InvalidStatusError))
 async def close_report(
     report_id: UUID, body: CloseRequest, write: AgentWrite, idempotency: RequestIdempotency
 ) -> ReportResponse:
@@ -66,8 +71,27 @@ async def close_report(
     return serialize_report(write, report)
 
 
-@router.get("/{report_id}/history")
+@router.get("/reports/{report_id}/history")
 async def read_history(report_id: UUID, context: MemberContext) -> list[HistoryEventResponse]:
     report = await get_report(context, report_id)
     events = await list_events(context, report.id)
     return [HistoryEventResponse.model_validate(event) for event in events]
+
+
+@router.post(
+    "/reports/{report_id}/duplicate", responses=describe_errors(InvalidStatusError, ReportHeldError)
+)
+async def close_as_duplicate(
+    report_id: UUID, body: DuplicateRequest, write: AgentWrite, idempotency: RequestIdempotency
+) -> ReportResponse:
+    report = await get_report(write, report_id)
+    if await idempotency.claim_key():
+        await duplicates.close_as_duplicate(write, report, body.duplicate_of_id)
+    return serialize_report(write, report)
+
+
+@router.get("/related-reports")
+async def list_related_reports(
+    query: Annotated[RelatedReportsQuery, Query()], context: StaffContext
+) -> RelatedReportsResponse:
+    return await duplicates.find_related_reports(context, query)

@@ -1,7 +1,8 @@
 from datetime import datetime
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from kerbline.core.schemas import FreeText, Latitude, Longitude, Schema, ShortText, Version
 from kerbline.inspections.schemas import DrawingResponse, OffenceResponse, SheetResponse
@@ -14,6 +15,7 @@ from kerbline.reports.values import (
     Collection,
     CollectionFailure,
     Hold,
+    HoldReason,
     Notice,
     Reinspection,
 )
@@ -32,6 +34,28 @@ class ReportUpdateRequest(ReportPosition):
 class CloseRequest(Schema):
     reason_code: CloseReason
     note: FreeText = ""
+
+
+class HoldRequest(Schema):
+    reason_code: HoldReason
+    note: FreeText = ""
+
+
+class DuplicateRequest(Schema):
+    duplicate_of_id: UUID
+
+
+class RelatedReportsQuery(Schema):
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    plate: ShortText | None = None
+    exclude_id: UUID | None = None
+
+    @model_validator(mode="after")
+    def check_position(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("lat and lng must be given together")
+        return self
 
 
 class ReportResponse(Schema):
@@ -64,3 +88,9 @@ class ReportResponse(Schema):
     offences: list[OffenceResponse]
     drawing: DrawingResponse | None
     media: list[MediaResponse]
+
+
+class RelatedReportsResponse(Schema):
+    nearby: list[ReportResponse] = Field(description="Open reports within 50 m, nearest first.")
+    same_plate: list[ReportResponse] = Field(description="Open reports with the plate.")
+    earlier_cases: list[ReportResponse] = Field(description="Ended reports with the plate.")

@@ -18,7 +18,7 @@ from kerbline.reports.models import (
     ReportStatus,
 )
 from kerbline.reports.schemas import CloseRequest, ReportPosition, ReportUpdateRequest
-from kerbline.reports.values import CloseReason, Closure
+from kerbline.reports.values import Closure
 from kerbline.reports.visibility import serialize_report
 
 
@@ -106,8 +106,25 @@ async def correct_position(write: AreaWrite, report: Report, request: ReportUpda
         record_change(write, report, EventType.POSITION_CORRECTED, diff=diff)
 
 
-def close_report(write: AreaWrite, report: Report, request: CloseRequest) -> None:
-    if request.reason_code == CloseReason.OTHER and not request.note:
+def check_reason_note(reason_code: str, note: str) -> None:
+    if reason_code == "other" and not note:
         raise InvalidFieldError("note", "required", "note is required when reasonCode is other")
-    change_status(write, report, EventType.CLOSED, details=request.model_dump())
+
+
+def close_report(
+    write: AreaWrite, report: Report, request: CloseRequest, main_report: Report | None = None
+) -> None:
+    """Close `report` and end its hold. `main_report` is the report that it duplicates."""
+    check_reason_note(request.reason_code, request.note)
+    details = request.model_dump()
+    if main_report:
+        details |= {
+            "duplicateOfId": main_report.id,
+            "referenceNumber": main_report.reference_number,
+        }
+    if report.hold:
+        details["holdReasonCode"] = report.hold.reason_code
+    change_status(write, report, EventType.CLOSED, details=details)
     report.closure = Closure(reason_code=request.reason_code, note=request.note, at=write.now)
+    report.duplicate_of_id = main_report.id if main_report else None
+    report.hold = None

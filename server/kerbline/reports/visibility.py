@@ -1,15 +1,23 @@
 """Which reports, and which parts of a report, each role may read."""
 
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 
 from kerbline.areas.context import ActorRole, AreaContext
 from kerbline.core.errors import NotFoundError
 from kerbline.inspections.schemas import SheetResponse
 from kerbline.media.models import MediaPurpose
+from kerbline.operations.models import Operation, OperationStop
 from kerbline.reports.models import OPERATOR_STATUSES, Report
 from kerbline.reports.schemas import ReportResponse
+
+RETENTION_PERIOD = timedelta(days=30)
+
+
+def build_retention_filter(model: type[Report] | type[Operation]) -> ColumnElement[bool]:
+    return or_(model.ended_at.is_(None), model.ended_at > datetime.now(UTC) - RETENTION_PERIOD)
 
 
 def build_visibility_filter(context: AreaContext) -> ColumnElement[bool]:
@@ -25,6 +33,20 @@ async def get_report(context: AreaContext, report_id: UUID) -> Report:
     )
     if report is None:
         raise NotFoundError(f"report {report_id} is not visible to the caller")
+    return report
+
+
+async def get_stop_report(context: AreaContext, report_id: UUID) -> Report:
+    """Load the report of a current or former stop, even if operators can no longer read it."""
+    report = await context.session.scalar(
+        select(Report).where(
+            Report.id == report_id,
+            Report.area_id == context.area_id,
+            exists().where(OperationStop.report_id == Report.id),
+        )
+    )
+    if report is None:
+        raise NotFoundError(f"report {report_id} is not a stop of an operation in the area")
     return report
 
 

@@ -1,23 +1,21 @@
 from collections.abc import Sequence
-from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_, literal, or_, select, tuple_
+from sqlalchemy import and_, literal, or_, select, tuple_
 
 from kerbline.areas.context import ActorRole, AreaContext
 from kerbline.areas.models import Area, AreaCounter
 from kerbline.operations.models import Operation
 from kerbline.operations.schemas import OperationResponse
 from kerbline.reports.models import Report
-from kerbline.reports.visibility import build_visibility_filter, serialize_report
+from kerbline.reports.visibility import (
+    build_retention_filter,
+    build_visibility_filter,
+    serialize_report,
+)
 from kerbline.sync.cursor import MAX_UUID, Cursor, CursorExpiredError, decode_cursor, encode_cursor
 from kerbline.sync.schemas import DeltaResponse
 
 PAGE_SIZE = 500
-RETENTION_PERIOD = timedelta(days=30)
-
-
-def build_retention_filter(model: type[Report] | type[Operation]) -> ColumnElement[bool]:
-    return or_(model.ended_at.is_(None), model.ended_at > datetime.now(UTC) - RETENTION_PERIOD)
 
 
 async def list_changed_reports(

@@ -213,6 +213,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("reports_duplicate_of_id_idx"), "reports", ["duplicate_of_id"], unique=False
     )
+    op.create_index(op.f("reports_area_id_lat_lng_idx"), "reports", ["area_id", "lat", "lng"])
     op.create_table(
         "history_events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -317,6 +318,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
         sa.Column("content_type", sa.Text(), nullable=False),
         sa.Column("sha256", sa.Text(), nullable=False),
         sa.Column("uploaded_by", sa.Uuid(), nullable=True),
@@ -324,6 +326,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("media_report_id_fkey")),
         sa.ForeignKeyConstraint(["uploaded_by"], ["users.id"], name=op.f("media_uploaded_by_fkey")),
         sa.PrimaryKeyConstraint("id", name=op.f("media_pkey")),
+        sa.UniqueConstraint("file_id", name=op.f("media_file_id_key")),
     )
     op.create_index(op.f("media_report_id_idx"), "media", ["report_id"], unique=False)
     op.create_table(
@@ -397,10 +400,12 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("state = 'pending'"),
     )
+    op.create_index(op.f("operation_stops_report_id_idx"), "operation_stops", ["report_id"])
     op.create_table(
         "vehicle_sheets",
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("plate", sa.Text(), nullable=True),
+        sa.Column("plate_key", sa.Text(), nullable=True),
         sa.Column("vin", sa.Text(), nullable=True),
         sa.Column("make", sa.Text(), nullable=False),
         sa.Column("model", sa.Text(), nullable=False),
@@ -452,6 +457,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("report_id", name=op.f("vehicle_sheets_pkey")),
     )
+    op.create_index(op.f("vehicle_sheets_plate_key_idx"), "vehicle_sheets", ["plate_key"])
     op.create_table(
         "damage_drawings",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,29 @@
+"""Holds block approval and scheduling. They are in this package because one can remove a stop."""
+
+from kerbline.areas.context import AreaWrite
+from kerbline.history.models import EventType
+from kerbline.operations import stops
+from kerbline.operations.models import StopState
+from kerbline.reports.changes import check_not_held, check_status, record_change
+from kerbline.reports.models import OPEN_STATUSES, Report
+from kerbline.reports.schemas import HoldRequest
+from kerbline.reports.service import check_reason_note
+from kerbline.reports.values import Hold
+
+
+async def place_hold(write: AreaWrite, report: Report, request: HoldRequest) -> None:
+    check_status(report, OPEN_STATUSES)
+    check_not_held(report)
+    check_reason_note(request.reason_code, request.note)
+    report.hold = Hold(reason_code=request.reason_code, note=request.note, at=write.now)
+    record_change(write, report, EventType.HOLD_PLACED, details=request.model_dump())
+    if operation := await stops.find_scheduling_operation(write, report):
+        stops.unschedule_report(write, operation, report, StopState.HELD)
+        stops.end_operation_if_finished(write, operation)
+
+
+def release_hold(write: AreaWrite, report: Report) -> None:
+    if report.hold:
+        details = {"reasonCode": report.hold.reason_code}
+        record_change(write, report, EventType.HOLD_RELEASED, details=details)
+        report.hold = None
