@@ -1,3 +1,29 @@
-from fastapi import APIRouter
+from typing import Annotated, Any
+
+from fastapi import APIRouter, Query, Response
+
+from kerbline.areas.dependencies import StaffContext
+from kerbline.exports import reports_csv
 
 router = APIRouter(tags=["exports"])
+
+
+def describe_file(media_type: str) -> dict[int | str, dict[str, Any]]:
+    return {200: {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}}
+
+
+def create_file_response(content: bytes, media_type: str, file_name: str) -> Response:
+    headers = {
+        "Content-Disposition": f'attachment; filename="{file_name}"',
+        "Cache-Control": "no-store",
+    }
+    return Response(content, media_type=media_type, headers=headers)
+
+
+@router.get("/exports/reports.csv", response_class=Response, responses=describe_file("text/csv"))
+async def export_reports(
+    dates: Annotated[reports_csv.DateRange, Query()], context: StaffContext
+) -> Response:
+    """Export the reports created from `startDate` to `endDate` inclusive, in the area's zone."""
+    content = await reports_csv.export_reports(context, dates)
+    return create_file_response(content, "text/csv", "reports.csv")
