@@ -7,28 +7,38 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.middleware.gzip import GZipMiddleware
 
 from kerbline.areas.router import router as areas_router
+from kerbline.auth.invites_router import router as invites_router
+from kerbline.auth.pages_router import router as pages_router
 from kerbline.auth.router import router as auth_router
 from kerbline.core import errors
 from kerbline.core.body_limits import BodyLimitMiddleware
 from kerbline.core.database import create_database_engine
+from kerbline.core.default_headers import DefaultHeadersMiddleware
 from kerbline.core.error_handlers import add_error_handlers
+from kerbline.core.health import router as health_router
+from kerbline.core.request_logging import RequestLoggingMiddleware
 from kerbline.core.resources import Mailer, Resources
-from kerbline.core.settings import Settings
+from kerbline.core.settings import ProductionSettings, Settings
 from kerbline.exports.router import router as exports_router
 from kerbline.feed.router import router as feed_router
 from kerbline.insights.router import router as insights_router
 from kerbline.inspections.router import router as inspections_router
 from kerbline.jobs import run_scheduler
+from kerbline.mail.smtp import SmtpMailer
 from kerbline.media.router import router as media_router
 from kerbline.operations.router import router as operations_router
 from kerbline.privacy.router import router as privacy_router
 from kerbline.reports.router import router as reports_router
+from kerbline.sync.events import run_change_listener
 from kerbline.sync.router import router as sync_router
 from kerbline.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
+    health_router,
     users_router,
     auth_router,
+    invites_router,
+    pages_router,
     areas_router,
     reports_router,
     media_router,
@@ -66,6 +76,8 @@ def create_api() -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(DefaultHeadersMiddleware)
+    app.add_middleware(RequestLoggingMiddleware)
     return app
 
 
@@ -82,9 +94,15 @@ def create_app(settings: Settings, mailer: Mailer, http_client: httpx.AsyncClien
     return app
 
 
+def create_production_app() -> FastAPI:
+    """The factory that uvicorn calls in each worker process."""
+    settings = ProductionSettings()
+    return create_app(settings, SmtpMailer(settings), httpx.AsyncClient())
+
+
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     resources: Resources = app.state.resources
-    async with run_scheduler(resources):
+    async with run_change_listener(app), run_scheduler(resources):
         yield
     await resources.engine.dispose()

@@ -1,6 +1,15 @@
 import hashlib
 import secrets
 
+from kerbline.core.errors import InvalidFieldError
+
+CODE_PATTERN = r"[0-9a-f]{32}"
+
+
+class InvalidCodeError(InvalidFieldError):
+    def __init__(self, field: str) -> None:
+        super().__init__(field, "invalid_code", f"{field} is unknown, used, revoked or expired")
+
 
 def generate_code() -> str:
     """Return 128 random bits in hexadecimal, which a long press selects as one word."""

@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kerbline.core.database import Base
-from kerbline.mail.models import OutgoingMail
+from kerbline.mail.models import MailState, OutgoingMail
 from kerbline.users.models import Role
 
 
@@ -55,3 +55,11 @@ class Invite(Base):
     expires_at: Mapped[datetime]
 
     mail: Mapped[OutgoingMail] = relationship(lazy="selectin")
+
+    @property
+    def delivery_state(self) -> MailState:
+        return self.mail.state
+
+    @property
+    def delivery_error(self) -> str | None:
+        return self.mail.last_error

@@ -70,4 +70,4 @@ class InviteResponse(Schema):
     created_at: datetime
     expires_at: datetime
     delivery_state: MailState
-    delivery_error: str | None
+    delivery_error: str | None = Field(description="Why the last delivery attempt failed.")

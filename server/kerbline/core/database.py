@@ -3,10 +3,24 @@ from datetime import datetime
 from typing import Any, ClassVar
 
 from pydantic import BaseModel
-from sqlalchemy import URL, DateTime, Dialect, Enum, MetaData, Text, TypeDecorator, make_url
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Dialect,
+    Engine,
+    Enum,
+    MetaData,
+    NullPool,
+    Text,
+    TypeDecorator,
+    create_engine,
+    make_url,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+
+CONNECT_ARGUMENTS = {"connect_timeout": 5, "options": "-c timezone=UTC"}
 
 
 class Base(DeclarativeBase):
@@ -62,5 +76,12 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         pool_pre_ping=True,
         # Bound parameters hold personal data and must not reach the log in an error message.
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+        connect_args=CONNECT_ARGUMENTS,
+    )
+
+
+def create_blocking_engine(database_url: str) -> Engine:
+    """For migrations and commands, which have no event loop and need no pool."""
+    return create_engine(
+        get_driver_url(database_url), poolclass=NullPool, connect_args=CONNECT_ARGUMENTS
     )

@@ -16,6 +16,8 @@ from kerbline.core.errors import (
     ServiceUnavailableError,
     ValidationFailedError,
 )
+from kerbline.core.logs import current_request_id
+from kerbline.core.request_logging import REQUEST_ID_HEADER
 
 MAX_FIELD_ERROR_COUNT = 20
 
@@ -32,7 +34,9 @@ def convert_validation_error(error: RequestValidationError) -> ValidationFailedE
     details = []
     for item in error.errors()[:MAX_FIELD_ERROR_COUNT]:
         # The first location element is "body", "query", "path" or "header".
-        field = ".".join(str(part) for part in item["loc"][1:]) or item["loc"][0]
+        # For json_invalid the second one is a character offset.
+        path = () if item["type"] == "json_invalid" else item["loc"][1:]
+        field = ".".join(str(part) for part in path) or item["loc"][0]
         field_errors.append(FieldError(field=field, code=item["type"]))
         details.append(f"{field}: {item['msg']}")
     return ValidationFailedError("; ".join(details), field_errors=field_errors)
@@ -52,7 +56,9 @@ def add_error_handlers(app: FastAPI) -> None:
         if error.status_code == PayloadTooLargeError.status_code:
             return create_error_response(PayloadTooLargeError(error.detail))
         code = HTTPStatus(error.status_code).name.lower()
-        return JSONResponse({"code": code, "detail": error.detail}, error.status_code)
+        return JSONResponse(
+            {"code": code, "detail": error.detail}, error.status_code, error.headers
+        )
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
@@ -62,4 +68,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> Response:
-        return create_error_response(InternalError("the request failed on the server"))
+        # This handler runs outside every middleware, so it sets the header itself.
+        headers = {REQUEST_ID_HEADER: current_request_id.get()}
+        return create_error_response(
+            InternalError("the request failed on the server", headers=headers)
+        )

@@ -2,10 +2,9 @@ import os
 from typing import Any, Literal
 
 from alembic import context
-from sqlalchemy import NullPool, create_engine
 
 import kerbline.app  # noqa: F401  (imports every model into Base.metadata)
-from kerbline.core.database import Base, PydanticJson, get_driver_url
+from kerbline.core.database import Base, PydanticJson, create_blocking_engine
 
 
 def render_item(item_type: str, item: Any, autogenerate_context: Any) -> str | Literal[False]:
@@ -14,8 +13,9 @@ def render_item(item_type: str, item: Any, autogenerate_context: Any) -> str | L
 
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
-engine = create_engine(get_driver_url(database_url), poolclass=NullPool)
-with engine.connect() as connection:
+with create_blocking_engine(database_url).connect() as connection:
     context.configure(connection, target_metadata=Base.metadata, render_item=render_item)
     with context.begin_transaction():
+        # Hosts that are upgraded at the same time migrate one after the other.
+        context.execute("SELECT pg_advisory_xact_lock(hashtext('kerbline migrations'))")
         context.run_migrations()

@@ -31,3 +31,11 @@ class DeletionRequest(Base):
     @property
     def due_at(self) -> datetime:
         return self.requested_at + COMPLETION_DELAY
+
+    @property
+    def user_display_name(self) -> str:
+        return self.user.display_name
+
+    @property
+    def user_email(self) -> str | None:
+        return self.user.email if self.status == DeletionStatus.OPEN else None

@@ -69,7 +69,10 @@ async def lock_area_user(session: AsyncSession, area_id: UUID, user_id: UUID) ->
 
 
 async def check_not_last_admin(session: AsyncSession, user: User) -> None:
-    """The caller holds the area lock, so two admins cannot each rely on the other."""
+    """Require another active admin, not counting one whose account is about to be deleted.
+
+    The caller holds the area lock, so two admins cannot each rely on the other.
+    """
     if user.area_id is None or user.role != Role.ADMIN or not user.active:
         return
     has_other_admin = await session.scalar(
@@ -78,12 +81,13 @@ async def check_not_last_admin(session: AsyncSession, user: User) -> None:
                 User.area_id == user.area_id,
                 User.role == Role.ADMIN,
                 User.active,
+                ~User.deletion_requested,
                 User.id != user.id,
             )
         )
     )
     if not has_other_admin:
-        raise LastAdminError(f"user {user.id} is the only active admin of the area")
+        raise LastAdminError(f"user {user.id} is the last active admin of the area")
 
 
 async def check_active_admin(session: AsyncSession, user_id: UUID | None) -> None:

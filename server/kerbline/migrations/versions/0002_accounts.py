@@ -11,6 +11,10 @@ TIMESTAMP = sa.DateTime(timezone=True)
 
 
 def upgrade() -> None:
+    op.add_column(
+        "users",
+        sa.Column("deletion_requested", sa.Boolean(), nullable=False, server_default=sa.false()),
+    )
     op.add_column("users", sa.Column("anonymised_at", TIMESTAMP))
     op.create_table(
         "outgoing_mail",
