@@ -1,0 +1,7 @@
+module.exports = {
+	name: "Kerbline",
+	slug: "kerbline",
+	scheme: "kerbline",
+	platforms: ["ios", "android", "web"],
+	userInterfaceStyle: "automatic",
+};

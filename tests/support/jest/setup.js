@@ -1,0 +1,13 @@
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+	require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+	"react-native-safe-area-context",
+	() => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// Reanimated enumerates inherited lazy getters, some of which require native modules.
+Object.setPrototypeOf(require("react-native"), {});
+
+Object.assign(globalThis, globalThis.nodeHttpGlobals);
