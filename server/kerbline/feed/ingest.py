@@ -44,7 +44,7 @@ async def find_report_ids(
             FeedLink.external_id.in_(external_ids),
         )
     )
-    return {external_id: report_id for external_id, report_id in rows}
+    return dict(rows.all())
 
 
 async def ingest_reports(

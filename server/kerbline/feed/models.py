@@ -24,6 +24,7 @@ class FeedErrorCode(StrEnum):
     INVALID_RESPONSE = "invalid_response"
     INCOMPLETE_READ = "incomplete_read"
     UPDATE_REFUSED = "update_refused"
+    PHOTO_UNUSABLE = "photo_unusable"
 
 
 class SkipReason(StrEnum):
