@@ -1,0 +1,44 @@
+from datetime import UTC, datetime
+from zoneinfo import ZoneInfo
+
+import anyio
+
+from kerbline.areas.context import ActorRole, AreaContext
+from kerbline.areas.service import get_area
+from kerbline.core.settings import Settings
+from kerbline.exports.case_sections import CaseFile, create_content
+from kerbline.exports.pdf_layout import render_document
+from kerbline.history.service import list_events
+from kerbline.media.storage import get_file_path
+from kerbline.reports.models import Report
+from kerbline.reports.visibility import serialize_report
+
+# ReportLab's registered fonts are not thread-safe.
+rendering_limiter = anyio.CapacityLimiter(1)
+
+
+async def create_case_file(settings: Settings, context: AreaContext, report: Report) -> bytes:
+    area = await get_area(context)
+    # The same functions as the JSON routes use, so an operator's copy omits the same content.
+    case = CaseFile(
+        report=serialize_report(context, report),
+        events=await list_events(context, report.id),
+        paths_by_media_id={item.id: get_file_path(settings, item.file_id) for item in report.media},
+        digests_by_media_id={item.id: item.sha256 for item in report.media},
+        area_name=area.name,
+        timezone=ZoneInfo(area.timezone),
+    )
+    return await anyio.to_thread.run_sync(
+        render_case_file, case, context.actor_role, limiter=rendering_limiter
+    )
+
+
+def render_case_file(case: CaseFile, role: ActorRole) -> bytes:
+    title = f"Case file {case.report.reference_number}"
+    audience = "Operator’s copy" if role == ActorRole.OPERATOR else "Confidential"
+    return render_document(
+        create_content(case),
+        title=title,
+        header=f"{title} · {audience}",
+        footer=f"Created {case.format_instant(datetime.now(UTC))} · Times are in {case.timezone}",
+    )
