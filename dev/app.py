@@ -1,3 +1,6 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from fastapi import FastAPI
 from starlette.applications import Starlette
 from starlette.middleware import Middleware
@@ -26,12 +29,20 @@ class LocalClientMiddleware:
             await response(scope, receive, send)
 
 
-def create_development_app(api: FastAPI, mailer: FakeMailer) -> Starlette:
+def create_development_app(api: FastAPI, mailer: FakeMailer, public_system: FastAPI) -> Starlette:
     """Serve `api` unchanged at the root, with the development routes under /dev."""
+
+    @asynccontextmanager
+    async def run_lifespan(app: Starlette) -> AsyncIterator[None]:
+        # Starlette does not run the lifespan of a mounted application.
+        async with api.router.lifespan_context(api):
+            yield
+
     tools = FastAPI(openapi_url=None)
     tools.state.resources = api.state.resources
     tools.include_router(fixtures.router)
     tools.include_router(create_inbox_router(mailer))
+    tools.mount("/public", public_system)
     return Starlette(
         routes=[
             Mount("/dev", tools, middleware=[Middleware(LocalClientMiddleware)]),
@@ -46,5 +57,5 @@ def create_development_app(api: FastAPI, mailer: FakeMailer) -> Starlette:
                 expose_headers=["*"],
             )
         ],
-        lifespan=lambda _: api.router.lifespan_context(api),
+        lifespan=run_lifespan,
     )

@@ -1,11 +1,15 @@
 """Routes with which the app's tests set up their own data."""
 
 import secrets
+from datetime import UTC, datetime
 from typing import Any
+from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy import update
 
 from dev.seed.town import TOWN, create_town_area
+from kerbline.auth.models import RefreshToken
 from kerbline.auth.passwords import hash_password
 from kerbline.core.resources import DatabaseSession
 from kerbline.users.models import Role
@@ -46,3 +50,12 @@ async def create_fixture_area(session: DatabaseSession) -> dict[str, Any]:
         "password": password,
         "users": users,
     }
+
+
+@router.post("/users/{user_id}/expire-sessions", status_code=204)
+async def expire_sessions(user_id: UUID, session: DatabaseSession) -> None:
+    await session.execute(
+        update(RefreshToken)
+        .where(RefreshToken.user_id == user_id)
+        .values(expires_at=datetime.now(UTC))
+    )

@@ -20,7 +20,9 @@ from sqlalchemy.exc import ArgumentError
 
 from dev.app import create_development_app
 from dev.databases import DEFAULT_DATABASE_URL, create_database_if_absent, open_temporary_database
+from dev.fakes.public_system import connect_area, create_public_system
 from dev.inbox import FakeMailer
+from dev.seed.load import find_demo_area_id, seed_empty_database
 from kerbline.app import create_app
 from kerbline.core.settings import Settings
 from kerbline.migrations.runner import migrate_database
@@ -81,8 +83,14 @@ async def serve_api(settings: Settings, listener: socket.socket, is_seeded: bool
     mailer = FakeMailer()
     async with httpx.AsyncClient(trust_env=False) as http_client:
         api = create_app(settings, mailer, http_client)
+        resources = api.state.resources
+        public_system = create_public_system(settings.public_url, resources)
+        if is_seeded:
+            await seed_empty_database(resources)
+            if area_id := await find_demo_area_id(resources):
+                await connect_area(public_system, area_id)
         config = uvicorn.Config(
-            create_development_app(api, mailer),
+            create_development_app(api, mailer, public_system),
             log_level="warning",
             proxy_headers=False,
             timeout_keep_alive=120,

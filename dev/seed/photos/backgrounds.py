@@ -13,8 +13,8 @@ FRAME_COLOUR = "#F6F1E7"
 
 def draw_sky(canvas: Canvas, random: Random) -> None:
     zenith, horizon = random.choice(SKIES)
-    for y in range(0, PAVEMENT_TOP, 2):
-        canvas.fill_box((0, y, WIDTH, y + 2), mix_colours(zenith, horizon, min(1, y / 140)))
+    for top in range(0, PAVEMENT_TOP, 2):
+        canvas.fill_box((0, top, WIDTH, top + 2), mix_colours(zenith, horizon, min(1, top / 140)))
     for x in (random.uniform(0, 130), random.uniform(200, 340)):
         y = random.uniform(14, 36)
         canvas.fill_box((x, y, x + 66, y + 13), "#F7FAFC", 7)

@@ -58,8 +58,12 @@ class Canvas:
     def __init__(self, colour: str) -> None:
         size = (round(WIDTH * PIXELS_PER_UNIT), round(HEIGHT * PIXELS_PER_UNIT))
         self.image = Image.new("RGB", size, colour)
-        self.draw = ImageDraw.Draw(self.image, "RGBA")
         self.is_mirrored = False
+
+    def create_draw(self, colour: str) -> ImageDraw.ImageDraw:
+        """Blending is several times slower, so an opaque `colour` is drawn without it."""
+        has_alpha = len(ImageColor.getrgb(colour)) == len("RGBA")
+        return ImageDraw.Draw(self.image, "RGBA" if has_alpha else "RGB")
 
     def to_pixels(self, point: Point) -> Point:
         x, y = point
@@ -71,7 +75,7 @@ class Canvas:
 
     def fill_polygon(self, points: Sequence[Point], colour: str, radius: float = 0) -> None:
         outline = round_corners(points, radius) if radius else points
-        self.draw.polygon([self.to_pixels(point) for point in outline], colour)
+        self.create_draw(colour).polygon([self.to_pixels(point) for point in outline], colour)
 
     def fill_box(self, box: Box, colour: str, radius: float = 0) -> None:
         left, top, right, bottom = box
@@ -79,18 +83,20 @@ class Canvas:
         self.fill_polygon(corners, colour, radius)
 
     def fill_ellipse(self, box: Box, colour: str) -> None:
-        self.draw.ellipse(self.to_pixel_box(box), colour)
+        self.create_draw(colour).ellipse(self.to_pixel_box(box), colour)
 
     def fill_circle(self, center: Point, radius: float, colour: str) -> None:
-        self.draw.circle(self.to_pixels(center), radius * PIXELS_PER_UNIT, colour)
+        self.create_draw(colour).circle(self.to_pixels(center), radius * PIXELS_PER_UNIT, colour)
 
     def draw_line(self, points: Sequence[Point], colour: str, width: float = 1) -> None:
         pixels = [self.to_pixels(point) for point in points]
-        self.draw.line(pixels, colour, round(width * PIXELS_PER_UNIT), joint="curve")
+        self.create_draw(colour).line(pixels, colour, round(width * PIXELS_PER_UNIT), joint="curve")
 
     def draw_text(self, center: Point, text: str, colour: str, size: float) -> None:
         font = ImageFont.load_default(size * PIXELS_PER_UNIT)
-        self.draw.text(self.to_pixels(center), text, colour, font, "mm", stroke_width=size / 8)
+        self.create_draw(colour).text(
+            self.to_pixels(center), text, colour, font, "mm", stroke_width=size / 8
+        )
 
     def to_image(self) -> Image.Image:
         return self.image.reduce(SUPERSAMPLING)
