@@ -104,13 +104,14 @@ async def serve_api(settings: Settings, listener: socket.socket, is_seeded: bool
 def run_server(arguments: argparse.Namespace) -> None:
     with ExitStack() as stack:
         listener = stack.enter_context(open_listener(arguments.host, arguments.port))
-        data_directory = DATA_DIRECTORY
+        database_url = prepare_database(stack, arguments.temporary)
+        data_directory = DATA_DIRECTORY / str(make_url(database_url).database)
         if arguments.temporary:
             data_directory = Path(stack.enter_context(TemporaryDirectory(prefix="kerbline-")))
         media_directory = data_directory / "media"
         media_directory.mkdir(parents=True, exist_ok=True)
         settings = Settings(
-            database_url=prepare_database(stack, arguments.temporary),
+            database_url=database_url,
             secret_key=load_secret_key(data_directory),
             public_url=f"http://127.0.0.1:{listener.getsockname()[1]}",
             media_directory=media_directory,
