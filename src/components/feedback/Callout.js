@@ -1,0 +1,41 @@
+import { StyleSheet, View } from "react-native";
+
+import { useAppearance } from "../../context/AppearanceContext";
+import { radii, spacing } from "../../theme/metrics";
+import { AppText } from "../AppText";
+import { Icon } from "../Icon";
+
+const DEFAULT_ICONS = { error: "alert-circle", warning: "warning", success: "checkmark-circle" };
+
+/** A tinted message inside a screen. `children` are its actions. */
+export function Callout({ tone = "accent", icon, title, message, children }) {
+	const { fill, outline } = useAppearance().colors.tones[tone];
+	return (
+		<View
+			role={tone === "error" ? "alert" : undefined}
+			style={[styles.callout, { backgroundColor: fill, borderColor: outline }]}
+		>
+			<Icon name={icon ?? DEFAULT_ICONS[tone] ?? "information-circle"} tone={tone} />
+			<View style={styles.content}>
+				{title ? (
+					<AppText variant="rowTitle" tone={tone}>
+						{title}
+					</AppText>
+				) : null}
+				{message ? <AppText variant={title ? "secondary" : "body"}>{message}</AppText> : null}
+				{children}
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	callout: {
+		flexDirection: "row",
+		gap: spacing.md - 2,
+		padding: spacing.md,
+		borderRadius: radii.button,
+		borderWidth: 1,
+	},
+	content: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,62 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+
+import { useAppearance } from "../../context/AppearanceContext";
+import { radii, spacing } from "../../theme/metrics";
+import { AppText } from "../AppText";
+import { Icon } from "../Icon";
+
+// Below the header, so that a toast never covers Back.
+const HEADER_CLEARANCE = 60;
+
+function ToastCard({ tone, icon, message, isVisible }) {
+	const { colors } = useAppearance();
+
+	useEffect(() => {
+		if (isVisible && message) AccessibilityInfo.announceForAccessibility(message);
+	}, [isVisible, message]);
+
+	const surface = {
+		backgroundColor: colors.card,
+		borderColor: colors.tones[tone].outline,
+		boxShadow: colors.raisedShadow,
+	};
+	return (
+		<View aria-hidden={!isVisible} style={[styles.toast, surface]}>
+			<Icon name={icon} tone={tone} />
+			<AppText variant="rowTitle" style={styles.text}>
+				{message}
+			</AppText>
+		</View>
+	);
+}
+
+const TOAST_CONFIG = {
+	success: ({ text1, isVisible }) => (
+		<ToastCard tone="success" icon="checkmark-circle" message={text1} isVisible={isVisible} />
+	),
+	error: ({ text1, isVisible }) => (
+		<ToastCard tone="error" icon="alert-circle" message={text1} isVisible={isVisible} />
+	),
+};
+
+export function ToastHost() {
+	const { top } = useSafeAreaInsets();
+	return <Toast config={TOAST_CONFIG} topOffset={top + HEADER_CLEARANCE} />;
+}
+
+const styles = StyleSheet.create({
+	toast: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: spacing.sm,
+		maxWidth: "90%",
+		paddingHorizontal: spacing.lg,
+		paddingVertical: spacing.md,
+		borderRadius: radii.button,
+		borderWidth: 1,
+	},
+	text: { flexShrink: 1 },
+});

@@ -1,0 +1,45 @@
+import { createContext, useCallback, useContext, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import { spacing } from "../../theme/metrics";
+
+// Keeps a focused field and its error above the keyboard and the footer that rides on it.
+const KEYBOARD_CLEARANCE = 130;
+
+const ScrollToViewContext = createContext(null);
+
+/** Returns a function that scrolls a view of the enclosing screen to the top, or null. */
+export function useScrollToView() {
+	return useContext(ScrollToViewContext);
+}
+
+export function ScreenScrollView({ contentStyle, children, ...props }) {
+	const scrollViewRef = useRef(null);
+	const contentRef = useRef(null);
+
+	const scrollToView = useCallback((view) => {
+		view.measureLayout(contentRef.current, (x, y) =>
+			scrollViewRef.current?.scrollTo({ y: Math.max(y - spacing.xl, 0) }),
+		);
+	}, []);
+
+	return (
+		<KeyboardAwareScrollView
+			ref={scrollViewRef}
+			bottomOffset={KEYBOARD_CLEARANCE}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={styles.container}
+			{...props}
+		>
+			<View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
+				<ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+			</View>
+		</KeyboardAwareScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	container: { flexGrow: 1 },
+	content: { flexGrow: 1, padding: spacing.lg, gap: spacing.md },
+});

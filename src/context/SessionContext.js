@@ -1,0 +1,41 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
+
+import { useServices } from "./ServicesContext";
+
+const SessionContext = createContext(null);
+
+// Queries and mutations are for data that needs a connection. They fail at once, with a message.
+const QUERY_OPTIONS = {
+	queries: { networkMode: "always", retry: false, gcTime: Infinity },
+	mutations: { networkMode: "always", gcTime: Infinity },
+};
+
+function QueryProvider({ children }) {
+	const [client] = useState(() => new QueryClient({ defaultOptions: QUERY_OPTIONS }));
+	useEffect(() => () => client.clear(), [client]);
+	return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}
+
+export function SessionProvider({ children }) {
+	const { session } = useServices();
+	const state = useSyncExternalStore(session.state.subscribe, session.state.get);
+	const { id, role, areaId } = state.user ?? {};
+
+	// The key remounts every screen and empties the query cache when the user's access changes.
+	return (
+		<SessionContext value={state}>
+			<QueryProvider key={`${id}:${role}:${areaId}`}>{children}</QueryProvider>
+		</SessionContext>
+	);
+}
+
+/** Returns `{status, user, workspace, endReason}`. */
+export function useSession() {
+	return useContext(SessionContext);
+}
+
+/** The signed-in user's services. For hooks; screens use those hooks. */
+export function useWorkspace() {
+	return useSession().workspace;
+}

@@ -1,0 +1,20 @@
+export const MAX_PHOTO_SIDE = 1600;
+export const MAX_VIDEO_SECONDS = 30;
+
+export function listPhotos(report, purpose) {
+	return report.media.filter((media) => media.kind === "photo" && media.purpose === purpose);
+}
+
+/** The photos and videos of the vehicle sheet. */
+export function listInspectionMedia(report) {
+	return report.media.filter((media) => media.kind !== "drawing" && media.purpose === "inspection");
+}
+
+/** The photo that represents a report in lists: the agent's first, otherwise the citizen's. */
+export function findCoverPhoto(report) {
+	return listPhotos(report, "inspection")[0] ?? listPhotos(report, "citizen")[0] ?? null;
+}
+
+export function findMedia(report, mediaId) {
+	return report.media.find((media) => media.id === mediaId) ?? null;
+}

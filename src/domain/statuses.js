@@ -1,0 +1,32 @@
+export const REPORT_STATUSES = [
+	"new",
+	"inspected",
+	"submitted",
+	"approved",
+	"scheduled",
+	"collected",
+	"not_found",
+	"closed_invalid",
+];
+
+export const OPERATOR_STATUSES = ["approved", "scheduled", "collected", "not_found"];
+
+const TERMINAL_STATUSES = ["collected", "not_found", "closed_invalid"];
+const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+
+export function isReportOpen(report) {
+	return !TERMINAL_STATUSES.includes(report.status);
+}
+
+export function isEvidenceEditable(report) {
+	return report.status === "new" || report.status === "inspected";
+}
+
+export function isOperationOpen(operation) {
+	return operation.status === "planned" || operation.status === "in_progress";
+}
+
+/** Whether a report or an operation is open or ended in the last 30 days. */
+export function isWithinRetention(record) {
+	return !record.endedAt || Date.now() - Date.parse(record.endedAt) < RETENTION_MS;
+}

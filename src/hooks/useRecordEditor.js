@@ -1,0 +1,60 @@
+import { useCallback, useRef, useState } from "react";
+
+import { useWorkspace } from "../context/SessionContext";
+import { findEmbeddedRecord, getRecordKey } from "../domain/records";
+import { useAction } from "./useAction";
+
+function openEditor({ store, outbox, drafts, reportViews }, reference) {
+	const key = getRecordKey(reference);
+	const queuedItem = outbox
+		.listReportItems(reference.reportId)
+		.filter((item) => getRecordKey(item) === key)
+		.pop();
+	const serverRecord = findEmbeddedRecord(store.reports.getRecord(reference.reportId), reference);
+	drafts.openForm(key, queuedItem ? queuedItem.base : serverRecord);
+	return {
+		key,
+		record: findEmbeddedRecord(reportViews.getReport(reference.reportId), reference),
+		draftValues: drafts.getDraft(key)?.values ?? null,
+	};
+}
+
+/**
+ * Edits a sheet, an offence or a drawing offline. `reference` is `{type, reportId, recordId?}`, and
+ * its report must be on the phone. `record` and `draftValues` are as they were when the form opened.
+ * `draftStatus` is "none", "saved" or "failed".
+ */
+export function useRecordEditor(reference, { successMessage }) {
+	const workspace = useWorkspace();
+	const { drafts, outbox } = workspace;
+	const [{ key, record, draftValues }] = useState(() => openEditor(workspace, reference));
+	const [draftStatus, setDraftStatus] = useState(draftValues ? "saved" : "none");
+	const isFinishedRef = useRef(false);
+
+	const saveDraft = useCallback(
+		(values) => {
+			if (isFinishedRef.current) return;
+			drafts.saveDraft(key, values).then(
+				() => setDraftStatus("saved"),
+				() => setDraftStatus("failed"),
+			);
+		},
+		[drafts, key],
+	);
+
+	async function discardDraft() {
+		isFinishedRef.current = true;
+		// A draft that outlives its save holds the saved values, so it loses nothing.
+		await drafts.discardDraft(key).catch(() => {});
+	}
+
+	const save = useAction(
+		async (payload, files) => {
+			await outbox.enqueue({ ...reference, payload, files });
+			await discardDraft();
+		},
+		{ successMessage },
+	);
+
+	return { record, draftValues, draftStatus, saveDraft, discardDraft, save };
+}

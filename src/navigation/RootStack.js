@@ -1,0 +1,57 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { useAppearance } from "../context/AppearanceContext";
+import { useSession } from "../context/SessionContext";
+import { ADMIN_ROUTES, AREA_SETUP_ROUTES } from "../screens/admin/routes";
+import { APPROVAL_ROUTES } from "../screens/approvals/routes";
+import { SIGNED_OUT_ROUTES, UNASSIGNED_ROUTES } from "../screens/auth/routes";
+import { INSIGHT_ROUTES } from "../screens/insights/routes";
+import { INSPECTION_ROUTES } from "../screens/inspection/routes";
+import { OPERATION_ROUTES } from "../screens/operations/routes";
+import { REPORT_ROUTES } from "../screens/reports/routes";
+import { SETTINGS_ROUTES } from "../screens/settings/routes";
+import { SYNC_ROUTES } from "../screens/sync/routes";
+import { createNavigationTheme } from "../theme/libraryThemes";
+import { RoleTabs } from "./RoleTabs";
+
+const Stack = createNativeStackNavigator();
+
+const MEMBER_ROUTES = {
+	Tabs: RoleTabs,
+	...REPORT_ROUTES,
+	...INSPECTION_ROUTES,
+	...INSIGHT_ROUTES,
+	...SETTINGS_ROUTES,
+	...SYNC_ROUTES,
+};
+
+const EXTRA_ROUTES_BY_ROLE = {
+	approver: APPROVAL_ROUTES,
+	operator: OPERATION_ROUTES,
+	admin: ADMIN_ROUTES,
+};
+
+/** Returns screen components by route name. The first one is the initial route. */
+function getRoutes(user) {
+	if (!user) return SIGNED_OUT_ROUTES;
+	if (!user.areaId) return { ...UNASSIGNED_ROUTES, ...AREA_SETUP_ROUTES, ...SETTINGS_ROUTES };
+	return { ...MEMBER_ROUTES, ...EXTRA_ROUTES_BY_ROLE[user.role] };
+}
+
+export function RootStack() {
+	const { user } = useSession();
+	const { colors, isDark } = useAppearance();
+	return (
+		<NavigationContainer
+			theme={createNavigationTheme(colors, isDark)}
+			documentTitle={{ enabled: false }}
+		>
+			<Stack.Navigator screenOptions={{ headerShown: false }}>
+				{Object.entries(getRoutes(user)).map(([name, component]) => (
+					<Stack.Screen key={name} name={name} component={component} />
+				))}
+			</Stack.Navigator>
+		</NavigationContainer>
+	);
+}

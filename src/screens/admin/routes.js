@@ -1,0 +1,3 @@
+export const ADMIN_ROUTES = {};
+
+export const AREA_SETUP_ROUTES = {};
