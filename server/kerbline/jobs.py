@@ -8,6 +8,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from kerbline.auth.cleanup import delete_expired_records
 from kerbline.core.resources import Resources
+from kerbline.feed.jobs import add_feed_jobs
 from kerbline.mail.delivery import deliver_queued_mail
 from kerbline.media.jobs import delete_orphaned_files
 from kerbline.privacy.service import complete_due_requests
@@ -57,6 +58,7 @@ async def run_scheduler(resources: Resources) -> AsyncIterator[None]:
             seconds=interval.total_seconds(),
             next_run_time=datetime.now(UTC),
         )
+    add_feed_jobs(scheduler, resources)
     running_jobs = RunningJobs(scheduler)
     scheduler.start()
     try:
