@@ -3,6 +3,7 @@ from uuid import uuid4
 import httpx
 import pytest
 
+from dev.fakes.smtp_server import run_smtp_server
 from kerbline.app import create_app
 from kerbline.areas import service as areas_service
 from kerbline.auth.access_tokens import create_access_token
@@ -11,6 +12,7 @@ from kerbline.core.settings import Settings
 from kerbline.migrations.runner import migrate_database
 from kerbline.users.models import Role
 from kerbline.users.service import create_user
+from tests.support.accounts import PASSWORD_HASH
 from tests.support.databases import create_temporary_database
 from tests.support.fakes import FakeMailer
 from tests.support.reports import AREA_RING
@@ -82,7 +84,7 @@ def anonymous(app):
 def create_client(app, resources):
     """Create a user and return an HTTP client signed in as them, with the row in `.user`."""
 
-    async def create(role, area, *, password_hash=""):
+    async def create(role, area, *, password_hash=PASSWORD_HASH):
         async with resources.create_session.begin() as session:
             user = await create_user(
                 session,
@@ -121,3 +123,9 @@ async def operator(create_client, area):
 @pytest.fixture
 async def admin(create_client, area):
     return await create_client("admin", area)
+
+
+@pytest.fixture
+async def smtp_server():
+    async with run_smtp_server() as server:
+        yield server
