@@ -10,6 +10,7 @@ import sys
 from contextlib import ExitStack, suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from types import FrameType
 
 import httpx
 import psycopg
@@ -28,6 +29,7 @@ from kerbline.core.settings import Settings
 from kerbline.migrations.runner import migrate_database
 
 DATA_DIRECTORY = Path(__file__).with_name(".data")
+STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -122,8 +124,15 @@ def run_server(arguments: argparse.Namespace) -> None:
         asyncio.run(serve_api(settings, listener, arguments.seed))
 
 
+def handle_stop_signal(signal_number: int, frame: FrameType | None) -> None:
+    """Unwind once. A second signal would interrupt the removal of a temporary database."""
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, signal.SIG_IGN)
+    raise KeyboardInterrupt
+
+
 if __name__ == "__main__":
-    # The default SIGTERM action would skip the removal of a temporary database.
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, handle_stop_signal)
     with suppress(KeyboardInterrupt):
         run_server(parse_arguments())

@@ -42,7 +42,7 @@ function formatSummary({ previewUrl, phoneUrl, apiUrl, toolsUrl }) {
 Kerbline is running. Ctrl-C stops it.
 
   Browser preview  ${previewUrl}
-  Phone            ${phoneUrl} (scan the QR code with a development build)
+  Phone            ${phoneUrl} (open it in a development build)
   API              ${apiUrl}
   Citizen page     ${toolsUrl}/public/
   Mail inbox       ${toolsUrl}/mail
