@@ -1,5 +1,6 @@
 """A fake FixMyStreet: its push endpoint, a citizen's pages, and routes for the app's tests."""
 
+import json
 from contextlib import suppress
 from pathlib import Path
 from typing import Annotated, Any
@@ -12,7 +13,6 @@ from pydantic import BaseModel
 
 from dev.fakes.public_system.connection import MOUNT_PATH, connect_area
 from dev.fakes.public_system.system import CitizenReport, FakePublicSystem, RefusalError
-from dev.seed.town import TOWN
 from kerbline.areas.models import Area
 from kerbline.core.resources import DatabaseSession, Resources
 
@@ -25,6 +25,7 @@ STATUS_LABELS = {
     "fixed": "Removed",
     "no_further_action": "No further action",
 }
+TOWN = json.loads((Path(__file__).parents[2] / "seed" / "town.json").read_bytes())
 TEMPLATES = Jinja2Templates(Path(__file__).with_name("templates"))
 TEMPLATES.env.globals.update(root=MOUNT_PATH, town=TOWN, status_labels=STATUS_LABELS)
 

@@ -7,6 +7,7 @@ from http import HTTPStatus
 
 import httpx
 from sqlalchemy import delete, select, update
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from kerbline.areas.context import ActorRole, AreaContext, begin_area_write
 from kerbline.core.errors import PayloadTooLargeError
@@ -32,7 +33,7 @@ async def claim_photos(resources: Resources) -> Sequence[PendingPhoto]:
     photo_ids = (
         select(PendingPhoto.id)
         .where(is_due)
-        .distinct(PendingPhoto.area_id)
+        .ext(distinct_on(PendingPhoto.area_id))
         .order_by(PendingPhoto.area_id, PendingPhoto.next_attempt_at.desc())
     )
     async with resources.create_session.begin() as session:

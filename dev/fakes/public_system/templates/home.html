@@ -12,7 +12,7 @@
 		{% for park in town.parks %}<polygon class="park" points="{{ format_points(park) }}" />{% endfor %}
 		{% for water in town.water %}<polygon class="water" points="{{ format_points(water) }}" />{% endfor %}
 		{% for street in town.streets %}
-		<polyline class="street" stroke-width="{{ 24 if street.is_major else 12 }}" points="{{ format_points(street.points) }}"><title>{{ street.name }}</title></polyline>
+		<polyline class="street" stroke-width="{{ 24 if street.isMajor else 12 }}" points="{{ format_points(street.points) }}"><title>{{ street.name }}</title></polyline>
 		{% endfor %}
 		<path id="pin" d="M0 0 -62 -110a72 72 0 1 1 124 0Z" />
 	</svg>

@@ -1,0 +1,189 @@
+"""These tests use two uvicorn processes, since an ASGI transport buffers a stream."""
+
+import asyncio
+import os
+import socket
+import subprocess
+import sys
+from contextlib import ExitStack, asynccontextmanager, contextmanager
+from datetime import timedelta
+from pathlib import Path
+
+import httpx
+import pytest
+from sqlalchemy import text
+
+from kerbline.areas.context import ActorRole, AreaContext, begin_area_write
+from kerbline.auth import access_tokens
+from kerbline.core.database import Base
+from kerbline.sync.events import LISTENER_APPLICATION_NAME
+from tests.support.feeds import FakeFixMyStreet, put_feed
+from tests.support.reports import INSIDE_POSITION
+
+CHANGE_EVENT = ["event: change", "data: {}"]
+TIMEOUT_SECONDS = 60
+SILENCE_SECONDS = 1
+LISTENER_FILTER = (
+    "FROM pg_stat_activity WHERE datname = current_database() AND application_name = :name"
+)
+
+
+@contextmanager
+def run_server_process(settings):
+    environment = {
+        **os.environ,
+        "DATABASE_URL": settings.database_url,
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "PUBLIC_URL": settings.public_url,
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+        "SMTP_HOST": settings.smtp_host,
+        "MAIL_FROM": settings.mail_from,
+        "FEED_ALLOWED_HOSTS": "",
+    }
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        command = [sys.executable, "-m", "uvicorn", "--factory", "--no-access-log"]
+        command += ["--fd", str(listener.fileno()), "kerbline.app:create_production_app"]
+        with subprocess.Popen(
+            command, cwd=Path(__file__).parents[2], env=environment, pass_fds=[listener.fileno()]
+        ) as process:
+            try:
+                yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+            finally:
+                process.terminate()
+
+
+async def wait_until_listening(resources, process_count):
+    query = text(f"SELECT count(*) {LISTENER_FILTER} AND state = 'idle' AND query LIKE 'LISTEN%'")
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        while True:
+            async with resources.create_session() as session:
+                count = await session.scalar(query, {"name": LISTENER_APPLICATION_NAME})
+            if count == process_count:
+                return
+            await asyncio.sleep(0.1)
+
+
+@pytest.fixture(scope="module")
+async def server_processes(shared_app):
+    resources = shared_app.state.resources
+    # The processes run background jobs, which must not find an earlier test's mail or feeds.
+    async with resources.engine.begin() as connection:
+        await connection.execute(text(f"TRUNCATE {', '.join(Base.metadata.tables)}"))
+    with ExitStack() as stack:
+        yield [stack.enter_context(run_server_process(resources.settings)) for _ in range(2)]
+
+
+@pytest.fixture
+async def server_urls(server_processes, resources):
+    await wait_until_listening(resources, len(server_processes))
+    return server_processes
+
+
+def create_http_client(url, headers=None):
+    return httpx.AsyncClient(
+        base_url=url, headers=headers, timeout=TIMEOUT_SECONDS, trust_env=False
+    )
+
+
+async def parse_events(response):
+    lines = []
+    async for line in response.aiter_lines():
+        if line and not line.startswith(":"):
+            lines.append(line)
+        elif lines:
+            yield lines
+            lines = []
+
+
+@asynccontextmanager
+async def open_stream(url, user_client):
+    """Yield the events that follow the initial one."""
+    async with (
+        asyncio.timeout(TIMEOUT_SECONDS),
+        create_http_client(url, user_client.headers) as client,
+        client.stream("GET", "/events") as response,
+    ):
+        events = parse_events(response)
+        assert await anext(events) == CHANGE_EVENT
+        yield events
+
+
+async def assert_no_event(events):
+    with pytest.raises(TimeoutError):
+        await asyncio.wait_for(anext(events), SILENCE_SECONDS)
+
+
+async def test_stream_requires_a_token(anonymous):
+    assert (await anonymous.get("/events")).status_code == 401
+
+
+async def test_write_in_one_process_reaches_a_stream_in_another(server_urls, agent, approver):
+    async with (
+        open_stream(server_urls[0], approver) as events,
+        create_http_client(server_urls[1], agent.headers) as client,
+    ):
+        await client.post("/reports", json=INSIDE_POSITION)
+
+        assert await anext(events) == CHANGE_EVENT
+
+
+async def test_citizen_report_is_readable_when_its_event_arrives(server_urls, agent, admin, area):
+    await put_feed(admin, "fixmystreet", baseUrl=None)
+    async with (
+        open_stream(server_urls[0], agent) as events,
+        create_http_client(server_urls[1]) as client,
+    ):
+        submission = asyncio.create_task(FakeFixMyStreet(client, area).create_report())
+
+        await anext(events)
+
+        [report] = (await agent.get("/reports")).json()["reports"]
+        assert report["id"] == (await submission)["id"]
+
+
+async def test_write_in_another_area_sends_no_event(server_urls, agent, create_area, create_client):
+    other_agent = await create_client("agent", await create_area())
+    async with open_stream(server_urls[0], agent) as events:
+        await other_agent.post("/reports", json=INSIDE_POSITION)
+
+        await assert_no_event(events)
+
+
+async def test_rolled_back_write_sends_no_event(server_urls, agent, area, resources):
+    async with open_stream(server_urls[0], agent) as events:
+        async with resources.create_session() as session:
+            await begin_area_write(AreaContext(session, area.id, None, ActorRole.SYSTEM))
+
+        await assert_no_event(events)
+
+
+async def test_stream_resumes_after_a_terminated_database_connection(server_urls, agent, resources):
+    async with open_stream(server_urls[0], agent) as events:
+        async with resources.create_session() as session:
+            await session.execute(
+                text(f"SELECT pg_terminate_backend(pid) {LISTENER_FILTER}"),
+                {"name": LISTENER_APPLICATION_NAME},
+            )
+        reconnection_event = await anext(events)
+
+        await agent.post("/reports", json=INSIDE_POSITION)
+
+        assert [reconnection_event, await anext(events)] == [CHANGE_EVENT, CHANGE_EVENT]
+
+
+async def test_stream_ends_when_its_token_expires(server_urls, area, create_client, monkeypatch):
+    monkeypatch.setattr(access_tokens, "ACCESS_TOKEN_LIFETIME", timedelta(seconds=5))
+
+    async with open_stream(server_urls[0], await create_client("agent", area)) as events:
+        assert [event async for event in events] == []
+
+
+async def test_open_streams_hold_no_pooled_connection(server_urls, agent):
+    stream_count = 40  # More than the pool's size with its overflow.
+    async with create_http_client(server_urls[0], agent.headers) as client:
+        request = client.build_request("GET", "/events")
+        streams = [await client.send(request, stream=True) for _ in range(stream_count)]
+
+        response = await client.get("/reports")
+
+        assert {item.status_code for item in [*streams, response]} == {200}
