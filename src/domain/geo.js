@@ -38,3 +38,17 @@ export function computeRegion(positions, scale = 1.3) {
 export function convertRingToPositions(ring) {
 	return ring.map(([lat, lng]) => ({ lat, lng }));
 }
+
+/** Returns the map region that shows all of `area`, or the world while `area` is null. */
+export function computeAreaRegion(area) {
+	if (!area) return { lat: 0, lng: 0, latDelta: 120, lngDelta: 120 };
+	const rings = [area.polygon, ...area.additionalRings];
+	return computeRegion(rings.flatMap(convertRingToPositions), 1.1);
+}
+
+export function isInRegion({ lat, lng }, region) {
+	return (
+		Math.abs(lat - region.lat) <= region.latDelta / 2 &&
+		Math.abs(lng - region.lng) <= region.lngDelta / 2
+	);
+}
