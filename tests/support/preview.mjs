@@ -82,7 +82,7 @@ export async function startPreview({ isSeeded = true } = {}) {
 		const query = new URLSearchParams({ apiUrl, systemBars: "" });
 		const [bundleResponse] = await Promise.all([
 			page.waitForResponse(/index\.bundle/, { timeout: BUNDLE_TIMEOUT_MS }),
-			page.goto(`${previewUrl}/?${query}`, { timeout: BUNDLE_TIMEOUT_MS }),
+			page.goto(`${previewUrl}/phone.html?${query}`, { timeout: BUNDLE_TIMEOUT_MS }),
 		]);
 		if (!bundleResponse.ok()) {
 			const { message } = await (await fetch(bundleResponse.url())).json();

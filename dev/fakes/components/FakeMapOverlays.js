@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
 	inert: { pointerEvents: "none" },
 	anchor: {
 		position: "absolute",
+		flexDirection: "row",
 		width: 0,
 		height: 0,
 		alignItems: "center",

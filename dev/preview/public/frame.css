@@ -26,7 +26,7 @@ iframe {
 }
 
 form {
-	width: 290px;
+	width: 310px;
 	max-height: 100vh;
 	overflow-y: auto;
 }

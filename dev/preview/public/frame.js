@@ -110,4 +110,4 @@ setInterval(() => {
 
 const parameters = new URLSearchParams(location.search);
 parameters.set("systemBars", "");
-phone.src = `/?${parameters}`;
+phone.src = `/phone.html?${parameters}`;

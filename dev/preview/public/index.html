@@ -2,76 +2,14 @@
 <html lang="en">
 	<head>
 		<meta charset="utf-8" />
-		<meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
-		<title>Kerbline</title>
+		<meta name="viewport" content="width=device-width, initial-scale=1" />
+		<title>Kerbline preview</title>
 		<link rel="icon" href="data:," />
 		<script>
-			const hasSystemBars = new URLSearchParams(location.search).has("systemBars");
-			document.documentElement.classList.toggle("system-bars", hasSystemBars);
-			if (!hasSystemBars && innerWidth >= 760) {
-				location.replace(`/frame.html${location.search}`);
-			}
+			location.replace((innerWidth >= 760 ? "/frame.html" : "/phone.html") + location.search);
 		</script>
-		<style>
-			html,
-			body,
-			#root {
-				height: 100%;
-				margin: 0;
-				overflow: hidden;
-				scrollbar-width: none;
-			}
-			#root {
-				display: flex;
-			}
-			#root * {
-				scrollbar-width: none;
-			}
-			#root :is(input, textarea) {
-				outline: none;
-			}
-
-			/* A desktop browser resolves env(safe-area-inset-*) to 0; these are an iPhone's values. */
-			.system-bars body > [style*="safe-area-inset-top"] {
-				padding: 47px 0 34px !important;
-			}
-			.system-bar {
-				display: none;
-				position: fixed;
-				z-index: 100000;
-				fill: white;
-				mix-blend-mode: difference;
-				pointer-events: none;
-			}
-			.system-bars .system-bar {
-				display: block;
-			}
-		</style>
+		<!-- Expo appends the phone's entry point to this page; the policy keeps it from loading. -->
+		<meta http-equiv="Content-Security-Policy" content="script-src 'none'" />
 	</head>
-	<body>
-		<div id="root"></div>
-		<svg class="system-bar" style="top: 16px; left: 32px" width="40" height="18" aria-hidden="true">
-			<text y="14" font-family="system-ui, sans-serif" font-size="15" font-weight="700">9:41</text>
-		</svg>
-		<svg
-			class="system-bar"
-			style="top: 19px; right: 26px"
-			width="52"
-			height="12"
-			aria-hidden="true"
-		>
-			<path d="M0 8h3v4H0zM5 6h3v6H5zM10 3h3v9h-3zM15 0h3v12h-3zM50.5 4H52v4h-1.5z" />
-			<rect x="26" width="23" height="12" rx="3.5" />
-		</svg>
-		<svg
-			class="system-bar"
-			style="bottom: 8px; left: calc(50% - 67px)"
-			width="134"
-			height="5"
-			aria-hidden="true"
-		>
-			<rect width="134" height="5" rx="2.5" />
-		</svg>
-		<script src="/dev/preview/index.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes"></script>
-	</body>
+	<body></body>
 </html>
