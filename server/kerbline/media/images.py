@@ -5,7 +5,7 @@ import struct
 from dataclasses import dataclass
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from kerbline.media.errors import InvalidFileError
 from kerbline.media.models import MediaKind
@@ -32,6 +32,14 @@ class EncodedImage:
     thumbnail: bytes
 
 
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    """Return an 8-bit copy of `image`, with an alpha channel if it has transparency."""
+    if image.mode == "I;16":
+        # Conversion clips 16-bit values instead of scaling them.
+        return image.point(lambda value: value / 257).convert("RGB")
+    return image.convert("RGBA" if image.has_transparency_data else "RGB")
+
+
 def decode_upright_image(file: BinaryIO) -> Image.Image:
     try:
         with Image.open(file, formats=ACCEPTED_FORMATS) as source:
@@ -39,8 +47,8 @@ def decode_upright_image(file: BinaryIO) -> Image.Image:
                 raise TooManyPixelsError
             # The JPEG decoder can scale down while it reads, which saves most of the memory.
             source.draft(None, (MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
-            ImageOps.exif_transpose(source, in_place=True)
-            image = source.convert("RGBA" if source.has_transparency_data else "RGB")
+            image = convert_to_rgb(source)
+            orientation = source.getexif().get(ExifTags.Base.Orientation)
             # A profile describes one colour space, so it is invalid after a conversion.
             profile = source.info.get("icc_profile") if source.mode == image.mode else None
     except Image.DecompressionBombError as error:
@@ -50,6 +58,9 @@ def decode_upright_image(file: BinaryIO) -> Image.Image:
             "invalid_image", f"file is not a complete {', '.join(ACCEPTED_FORMATS)} image"
         ) from error
     image.info = {"icc_profile": profile}
+    # exif_transpose rewrites every EXIF tag of its image and fails on a malformed one.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
     return image
 
 

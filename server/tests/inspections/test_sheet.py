@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.reports import (
     create_report,
     get_history,
@@ -52,3 +54,16 @@ async def test_report_becomes_inspected_when_it_has_a_sheet_and_an_offence(agent
     await post_offence(agent, report)
 
     assert (await get_report(agent, report))["status"] == "inspected"
+
+
+@pytest.mark.parametrize("escaped_text", [r"\u0000", r"\ud83d"], ids=["NUL", "lone surrogate"])
+async def test_save_sheet_returns_422_for_text_that_postgresql_cannot_store(agent, escaped_text):
+    report = await create_report(agent)
+
+    response = await agent.put(
+        f"/reports/{report['id']}/sheet",
+        content=f'{{"version": 0, "notes": "{escaped_text}"}}',
+        headers={"Content-Type": "application/json"},
+    )
+
+    assert response.status_code == 422

@@ -62,6 +62,23 @@ async def test_photo_is_stored_as_rgb_jpeg(agent, mode, image_format):
     assert (image.format, image.mode) == ("JPEG", "RGB")
 
 
+async def test_photo_with_a_malformed_exif_tag_is_stored_upright(agent):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.XResolution] = 72.0
+    resolution_tag, make_tag = b"\x01\x1a", b"\x01\x0f"
+    rational_make_exif = exif.tobytes().replace(resolution_tag, make_tag)
+    content = encode_image(Image.new("RGB", (200, 100)), exif=rational_make_exif)
+
+    assert (await upload_and_open(agent, content)).size == (100, 200)
+
+
+async def test_16_bit_photo_keeps_its_brightness(agent):
+    image = await upload_and_open(agent, encode_image(Image.new("I;16", (8, 8), 128 * 257), "PNG"))
+
+    assert image.getpixel((4, 4)) == (128, 128, 128)
+
+
 async def test_transparent_photo_gets_a_white_background(agent):
     image = await upload_and_open(agent, encode_image(Image.new("RGBA", (8, 8)), "PNG"))
 

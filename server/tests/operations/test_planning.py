@@ -2,6 +2,7 @@ import asyncio
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import event
 
 from tests.support.reports import read_json
 from tests.support.workflow import (
@@ -80,6 +81,28 @@ async def test_only_one_of_two_concurrent_operators_schedules_a_report(
 
     assert sorted(response.status_code for response in responses) == [201, 409]
     assert (await get_event_types(operator, report)).count("scheduled") == 1
+
+
+async def count_scheduling_queries(engine, operator, reports):
+    statements = []
+
+    def record_statement(connection, cursor, statement, *arguments):
+        statements.append(statement)
+
+    event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
+    try:
+        read_json(await post_operation(operator, reports))
+    finally:
+        event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
+    return len(statements)
+
+
+async def test_query_count_does_not_grow_with_the_stop_count(agent, approver, operator, resources):
+    reports = [await create_approved_report(agent, approver) for _ in range(6)]
+
+    expected_count = await count_scheduling_queries(resources.engine, operator, reports[:1])
+
+    assert await count_scheduling_queries(resources.engine, operator, reports[1:]) == expected_count
 
 
 async def test_list_operations_is_ordered_by_date(operator, report, other_report):
