@@ -25,6 +25,9 @@ const FIELD_ERROR_MESSAGES = {
 	string_too_long: "This is too long",
 	invalid_plate: "Use 4 to 12 letters, digits or dashes",
 	invalid_vin: "Use 5 to 17 letters or digits",
+	invalid_image: "This picture can't be read. Take it again",
+	invalid_video: "This video can't be read. Record it again",
+	too_many_pixels: "This picture is too large",
 };
 
 /** `overrides` maps error codes to wording that fits one screen better. */

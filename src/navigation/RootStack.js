@@ -6,6 +6,7 @@ import { useSession } from "../context/SessionContext";
 import { ADMIN_ROUTES, AREA_SETUP_ROUTES } from "../screens/admin/routes";
 import { APPROVAL_ROUTES } from "../screens/approvals/routes";
 import { SIGNED_OUT_ROUTES, UNASSIGNED_ROUTES } from "../screens/auth/routes";
+import { DRAWING_ROUTES } from "../screens/drawing/routes";
 import { INSIGHT_ROUTES } from "../screens/insights/routes";
 import { INSPECTION_ROUTES } from "../screens/inspection/routes";
 import { OPERATION_ROUTES } from "../screens/operations/routes";
@@ -21,6 +22,7 @@ const MEMBER_ROUTES = {
 	Tabs: RoleTabs,
 	...REPORT_ROUTES,
 	...INSPECTION_ROUTES,
+	...DRAWING_ROUTES,
 	...INSIGHT_ROUTES,
 	...SETTINGS_ROUTES,
 	...SYNC_ROUTES,
