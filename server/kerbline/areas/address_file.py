@@ -3,6 +3,7 @@
 import csv
 import io
 import re
+import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 from itertools import islice
@@ -158,4 +159,5 @@ def format_address(values: dict[str, str]) -> str:
 
 def parse_degrees(text: str) -> float:
     """Degrees never reach 1,000, so a comma is always the decimal separator."""
-    return float(text.replace(",", ".").replace("−", "-").removesuffix("°"))
+    plain_text = unicodedata.normalize("NFKC", text)
+    return float(plain_text.replace(",", ".").replace("−", "-").removesuffix("°"))

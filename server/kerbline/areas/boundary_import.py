@@ -13,7 +13,7 @@ from kerbline.core.errors import InvalidFieldError
 
 # About 1 cm, at which the maximum vertex count fits the JSON body limit.
 COORDINATE_DECIMALS = 7
-# In degrees, about 0.5 m. A narrower hole is a gap between inexactly digitised districts.
+# In degrees, about 0.5 m. An enclosed gap of a lower mean width is a digitising error.
 SLIVER_WIDTH = 0.000005
 
 PolygonCoordinates = list[list[list[FiniteFloat]]]
@@ -31,8 +31,10 @@ def parse_boundary_file(content: bytes) -> BoundaryRings:
         detail = f"file is not GeoJSON: {error}"
         raise InvalidFieldError("file", "invalid_geojson", detail) from error
 
+    # Checked before merging too, which takes many seconds past the limit.
+    check_boundary_size([ring[1:] for polygon in polygons for ring in polygon], "file")
     merged = shapely.union_all([repair_polygon(polygon) for polygon in polygons])
-    rings = list_rings(shapely.set_precision(merged, 10**-COORDINATE_DECIMALS))
+    rings = list_rings(shapely.set_precision(fill_slivers(merged), 10**-COORDINATE_DECIMALS))
     if not rings:
         detail = "file contains no Polygon or MultiPolygon that encloses an area"
         raise InvalidFieldError("file", "no_polygon", detail)
@@ -86,9 +88,12 @@ def repair_polygon(coordinates: PolygonCoordinates) -> shapely.Geometry:
     return shapely.make_valid(polygon, method="structure", keep_collapsed=False)
 
 
-def is_sliver(hole: shapely.LinearRing) -> bool:
-    mean_width: float = 2 * shapely.Polygon(hole).area / hole.length
-    return mean_width < SLIVER_WIDTH
+def fill_slivers(geometry: shapely.Geometry) -> shapely.Geometry:
+    if geometry.is_empty:
+        return geometry
+    faces = shapely.get_parts(shapely.polygonize([shapely.node(geometry.boundary)]))
+    slivers = [face for face in faces if 2 * face.area / face.length < SLIVER_WIDTH]
+    return shapely.union_all([geometry, *slivers]) if slivers else geometry
 
 
 def list_rings(geometry: shapely.Geometry) -> list[Ring]:
@@ -97,5 +102,5 @@ def list_rings(geometry: shapely.Geometry) -> list[Ring]:
     rings = []
     for part in sorted(parts, key=lambda part: part.area, reverse=True):
         rings.append(convert_to_ring(part.exterior))
-        rings.extend(convert_to_ring(hole) for hole in part.interiors if not is_sliver(hole))
+        rings.extend(convert_to_ring(hole) for hole in part.interiors)
     return rings

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Sequence, Sized
 from dataclasses import dataclass
 
 import shapely
@@ -43,11 +43,11 @@ def remove_closing_vertex(ring: Ring) -> Ring:
     return ring[:-1] if len(ring) > 1 and ring[0] == ring[-1] else ring
 
 
-def count_vertices(rings: Sequence[Ring]) -> int:
+def count_vertices(rings: Sequence[Sized]) -> int:
     return sum(len(ring) for ring in rings)
 
 
-def check_boundary_size(rings: Sequence[Ring], field: str) -> None:
+def check_boundary_size(rings: Sequence[Sized], field: str) -> None:
     if (vertex_count := count_vertices(rings)) > MAX_VERTEX_COUNT:
         detail = f"boundary has {vertex_count} vertices; maximum is {MAX_VERTEX_COUNT}"
         raise InvalidFieldError(field, "too_many_vertices", detail)

@@ -37,6 +37,8 @@ LABEL_WIDTH = 116
 CELL_PADDING = 10
 GALLERY_IMAGE_HEIGHT = 180
 IMAGE_PIXELS = 1000
+# Text with more lines is run together: layout time is quadratic in a paragraph's page count.
+MAX_LINE_COUNT = 20
 
 TEXT_COLOR = HexColor("#1B1916")
 SECONDARY_COLOR = HexColor("#6D6359")
@@ -65,8 +67,18 @@ FLUSH_LEFT = ("LEFTPADDING", (0, 0), (-1, -1), 0)
 
 def create_text(text: str, style: ParagraphStyle = BODY) -> Paragraph:
     """The only constructor of paragraphs, so `text` is never read as markup."""
-    lines = unicodedata.normalize("NFC", text).splitlines()
-    return Paragraph("<br/>".join(escape(line) for line in lines if line.strip()), style)
+    lines = [escape(mark_missing_glyphs(line)) for line in text.splitlines() if line.strip()]
+    separator = "<br/>" if len(lines) <= MAX_LINE_COUNT else " "
+    return Paragraph(separator.join(lines), style)
+
+
+def mark_missing_glyphs(text: str) -> str:
+    """A character outside the font would otherwise be printed as a blank."""
+    glyphs = pdfmetrics.getFont(BODY.fontName).face.charToGlyph
+    return "".join(
+        character if character.isspace() or ord(character) in glyphs else "□"
+        for character in unicodedata.normalize("NFC", text)
+    )
 
 
 def create_section(title: str, content: Sequence[Flowable], min_height: int = 90) -> list[Flowable]:

@@ -73,7 +73,7 @@ async def export_reports(context: AreaContext, dates: DateRange) -> bytes:
     timezone = ZoneInfo((await get_area(context)).timezone)
     chunks = [format_rows([list(COLUMNS)], timezone)]
     result = await context.session.stream(build_query(context, dates, timezone))
-    async for rows in result.partitions(BATCH_SIZE):
+    async for rows in result.partitions():
         chunks.append(await asyncio.to_thread(format_rows, rows, timezone))
     # Excel reads a file without a byte order mark in the system's legacy encoding.
     return "".join(chunks).encode("utf-8-sig")
@@ -85,6 +85,7 @@ def build_query(context: AreaContext, dates: DateRange, timezone: ZoneInfo) -> S
         .outerjoin_from(Report, VehicleSheet)
         .where(build_visibility_filter(context))
         .order_by(Report.created_at, Report.reference_number)
+        .execution_options(yield_per=BATCH_SIZE)
     )
     if dates.start_date:
         start = datetime.combine(dates.start_date, time.min, timezone)

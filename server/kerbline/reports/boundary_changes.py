@@ -35,19 +35,26 @@ class CoverageChange:
 async def compute_coverage_change(context: AreaContext, boundary: Boundary) -> CoverageChange:
     change = CoverageChange()
     result = await context.session.stream(
-        select(Report.id, Report.lat, Report.lng, Report.is_in_area, Report.status).where(
-            Report.area_id == context.area_id
+        select(
+            Report.id,
+            Report.lat,
+            Report.lng,
+            Report.is_in_area,
+            Report.status.in_(BLOCKING_STATUSES),
         )
+        .where(Report.area_id == context.area_id)
+        .execution_options(yield_per=BATCH_SIZE)
     )
-    async for rows in result.partitions(BATCH_SIZE):
-        lats, lngs = [row.lat for row in rows], [row.lng for row in rows]
+    async for rows in result.partitions():
+        _, lats, lngs, *_ = zip(*rows, strict=True)
         coverage = await asyncio.to_thread(compute_coverage, boundary.geometry, lats, lngs)
         for row, is_covered in zip(rows, coverage, strict=True):
-            if row.is_in_area and not is_covered:
-                change.hidden_ids.append(row.id)
-                change.blocking_count += row.status in BLOCKING_STATUSES
-            elif is_covered and not row.is_in_area:
-                change.restored_ids.append(row.id)
+            report_id, _, _, was_covered, is_blocking = row
+            if was_covered and not is_covered:
+                change.hidden_ids.append(report_id)
+                change.blocking_count += is_blocking
+            elif is_covered and not was_covered:
+                change.restored_ids.append(report_id)
     return change
 
 

@@ -21,8 +21,8 @@ CREATE_WRITE_FUNCTION = """
 CREATE FUNCTION write_search_document(changed_report_id uuid) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
-    INSERT INTO search_documents (report_id, content)
-    SELECT reports.id, concat_ws(
+    INSERT INTO search_documents (report_id, area_id, created_at, content)
+    SELECT reports.id, reports.area_id, reports.created_at, concat_ws(
         ' ',
         normalize_search_text(reports.reference_number),
         normalize_search_text(reports.address),
@@ -32,7 +32,8 @@ BEGIN
     )
     FROM reports LEFT JOIN vehicle_sheets ON vehicle_sheets.report_id = reports.id
     WHERE reports.id = changed_report_id
-    ON CONFLICT (report_id) DO UPDATE SET content = excluded.content;
+    ON CONFLICT (report_id) DO UPDATE
+    SET created_at = excluded.created_at, content = excluded.content;
 END
 $$
 """
@@ -60,7 +61,12 @@ def upgrade() -> None:
             sa.ForeignKey("reports.id", ondelete="CASCADE"),
             primary_key=True,
         ),
+        sa.Column("area_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("content", sa.Text(), nullable=False),
+    )
+    op.create_index(
+        "search_documents_area_id_created_at_idx", "search_documents", ["area_id", "created_at"]
     )
     op.create_index(
         "search_documents_content_idx",
@@ -72,7 +78,9 @@ def upgrade() -> None:
     op.execute(CREATE_NORMALIZE_FUNCTION)
     op.execute(CREATE_WRITE_FUNCTION)
     op.execute(
-        CREATE_TRIGGER.format(table="reports", id_column="id", columns="reference_number, address")
+        CREATE_TRIGGER.format(
+            table="reports", id_column="id", columns="reference_number, address, created_at"
+        )
     )
     op.execute(
         CREATE_TRIGGER.format(
