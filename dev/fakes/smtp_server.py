@@ -6,7 +6,9 @@ the members from, to, subject, text and html.
 
 import argparse
 import asyncio
+import base64
 import json
+import ssl
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing, suppress
 from email import message_from_bytes, policy
@@ -34,38 +36,59 @@ class FakeSmtpServer:
     def __init__(self) -> None:
         self.port = 0
         self.recipient_reply = "250 OK"
+        self.starttls_context: ssl.SSLContext | None = None
+        self.credentials: list[str] = []
         self.received_mail: asyncio.Queue[dict[str, str]] = asyncio.Queue()
 
     async def serve_client(
         self, reader: asyncio.StreamReader, writer: asyncio.StreamWriter
     ) -> None:
-        with closing(writer), suppress(ConnectionError, asyncio.IncompleteReadError):
+        with closing(writer), suppress(OSError, asyncio.IncompleteReadError):
             writer.write(b"220 localhost ESMTP\r\n")
-            while (command := (await reader.readuntil(b"\r\n"))[:4].upper()) != b"QUIT":
-                reply = await self._run_command(command, reader, writer)
-                writer.write(f"{reply}\r\n".encode())
-            writer.write(b"221 Closing\r\n")
+            while not writer.is_closing():
+                line = await reader.readuntil(b"\r\n")
+                await self._run_command(line.decode().split(), reader, writer)
 
     async def _run_command(
-        self, command: bytes, reader: asyncio.StreamReader, writer: asyncio.StreamWriter
-    ) -> str:
-        match command:
-            case b"EHLO" | b"HELO" | b"MAIL" | b"RSET" | b"NOOP":
-                return "250 OK"
-            case b"RCPT":
-                return self.recipient_reply
-            case b"DATA":
-                writer.write(b"354 End with a line that holds one dot\r\n")
+        self, words: list[str], reader: asyncio.StreamReader, writer: asyncio.StreamWriter
+    ) -> None:
+        def send_reply(reply: str) -> None:
+            writer.write(f"{reply}\r\n".encode())
+
+        match words[0].upper():
+            case "EHLO":
+                starttls_line = "250-STARTTLS\r\n" if self.starttls_context else ""
+                send_reply(f"250-localhost\r\n{starttls_line}250 AUTH PLAIN")
+            case "STARTTLS" if self.starttls_context:
+                send_reply("220 Ready")
+                await writer.start_tls(self.starttls_context)
+            case "AUTH":
+                self.credentials = base64.b64decode(words[2]).decode().split("\0")[1:]
+                send_reply("235 Authenticated")
+            case "HELO" | "MAIL" | "RSET" | "NOOP":
+                send_reply("250 OK")
+            case "RCPT":
+                send_reply(self.recipient_reply)
+            case "DATA":
+                send_reply("354 End with a line that holds one dot")
                 self.received_mail.put_nowait(describe_message(await read_message(reader)))
-                return "250 Queued"
+                send_reply("250 Queued")
+            case "QUIT":
+                send_reply("221 Closing")
+                writer.close()
             case _:
-                return "502 Command not implemented"
+                send_reply("502 Command not implemented")
 
 
 @asynccontextmanager
-async def run_smtp_server(port: int = 0) -> AsyncIterator[FakeSmtpServer]:
+async def run_smtp_server(
+    port: int = 0, tls_context: ssl.SSLContext | None = None
+) -> AsyncIterator[FakeSmtpServer]:
     smtp_server = FakeSmtpServer()
-    async with await asyncio.start_server(smtp_server.serve_client, "127.0.0.1", port) as server:
+    server = await asyncio.start_server(
+        smtp_server.serve_client, "127.0.0.1", port, ssl=tls_context
+    )
+    async with server:
         smtp_server.port = server.sockets[0].getsockname()[1]
         yield smtp_server
 

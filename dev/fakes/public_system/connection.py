@@ -52,7 +52,8 @@ def restore_report(report: Report, external_id: str) -> CitizenReport:
         report.created_at,
     )
     if report.status != ReportStatus.NEW:
-        message = get_public_message(report.status, report.closure and report.closure.reason_code)
+        close_reason = report.closure.reason_code if report.closure else None
+        message = get_public_message(report.status, close_reason)
         citizen_report.status = message.status
         citizen_report.updates.append(
             Update("restored", message.status, message.description, report.updated_at)

@@ -98,7 +98,7 @@ class FakePublicSystem:
 
     def receive_push(self, fields: Mapping[str, str]) -> str | None:
         """Return the reason for a refusal, checking in the order in which FixMyStreet does."""
-        if fields.get("jurisdiction_id") not in map(str, self.area_ids):
+        if fields.get("jurisdiction_id") not in [str(area_id) for area_id in self.area_ids]:
             return "jurisdiction_id"
         if fields.get("api_key") != self.push_api_key:
             return "api_key"

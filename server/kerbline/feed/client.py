@@ -20,6 +20,7 @@ from kerbline.feed.models import Feed, FeedErrorCode, FeedHost, FeedProtocol
 REQUEST_TIMEOUT_SECONDS = 15
 MAX_RESPONSE_SIZE = 25 * MEGABYTE
 MAX_REDIRECT_COUNT = 3
+MAX_PORT = 65535
 REQUEST_SPACING = {
     # Mark-a-Spot allows 60 requests a minute by default.
     FeedProtocol.MARKASPOT: timedelta(seconds=1.1),
@@ -62,6 +63,16 @@ class RemoteResponse:
         is_key_refused = self.status_code in (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN)
         code = FeedErrorCode.KEY_REFUSED if is_key_refused else FeedErrorCode.HTTP_ERROR
         raise FeedError(code, f"{self.host} returned HTTP {self.status_code}")
+
+
+def parse_url(text: str) -> httpx.URL | None:
+    """Return None unless `text` is an absolute URL without credentials."""
+    try:
+        url = httpx.URL(text)
+        is_valid = url.host and 0 <= (url.port or 0) <= MAX_PORT and not url.userinfo
+    except (httpx.InvalidURL, ValueError):
+        return None
+    return url if is_valid else None
 
 
 def is_encrypted_or_local(url: httpx.URL) -> bool:

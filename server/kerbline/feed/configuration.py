@@ -8,21 +8,15 @@ from sqlalchemy import delete, update
 from kerbline.areas.context import AreaWrite
 from kerbline.core.errors import InvalidFieldError
 from kerbline.core.settings import Settings
-from kerbline.feed.client import FeedError, check_url, is_encrypted_or_local
+from kerbline.feed.client import FeedError, check_url, is_encrypted_or_local, parse_url
 from kerbline.feed.ingest import FIXMYSTREET_SOURCE
 from kerbline.feed.models import DeliveryState, Feed, FeedProtocol, SkippedRow, StatusUpdate
 from kerbline.feed.schemas import FeedRequest
 
-MAX_PORT = 65535
-
 
 def parse_base_url(settings: Settings, text: str) -> str:
-    try:
-        url = httpx.URL(text)
-        is_valid = url.host and (url.port or 0) <= MAX_PORT and not url.userinfo
-    except (httpx.InvalidURL, ValueError):
-        is_valid = False
-    if not is_valid or "?" in text or "#" in text:
+    url = parse_url(text)
+    if url is None or "?" in text or "#" in text:
         detail = "baseUrl must be an absolute URL without credentials, query or fragment"
         raise InvalidFieldError("baseUrl", "invalid_url", detail)
     if not is_encrypted_or_local(url):

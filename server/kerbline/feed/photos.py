@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from http import HTTPStatus
 
-import httpx
 from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import distinct_on
 
@@ -13,7 +12,13 @@ from kerbline.areas.context import ActorRole, AreaContext, begin_area_write
 from kerbline.core.errors import PayloadTooLargeError
 from kerbline.core.resources import Resources
 from kerbline.feed import health
-from kerbline.feed.client import LEASE_DURATION, FeedError, compute_retry_delay, send_request
+from kerbline.feed.client import (
+    LEASE_DURATION,
+    FeedError,
+    compute_retry_delay,
+    parse_url,
+    send_request,
+)
 from kerbline.feed.models import Feed, FeedErrorCode, PendingPhoto
 from kerbline.media.errors import InvalidFileError
 from kerbline.media.models import MediaKind, MediaPurpose
@@ -64,12 +69,12 @@ async def copy_photo(resources: Resources, photo: PendingPhoto) -> None:
             add_media(write, report, stored_file, MediaPurpose.CITIZEN, photo.id)
 
 
-async def download_photo(resources: Resources, url: str) -> StoredFile:
-    try:
-        request = resources.http_client.build_request("GET", url)
-    except (httpx.InvalidURL, ValueError) as error:
-        raise FeedError(FeedErrorCode.PHOTO_UNUSABLE, "media_url is not a URL") from error
-    response = await send_request(resources, request)
+async def download_photo(resources: Resources, media_url: str) -> StoredFile:
+    url = parse_url(media_url)
+    if url is None:
+        detail = "media_url is not an absolute URL without credentials"
+        raise FeedError(FeedErrorCode.PHOTO_UNUSABLE, detail)
+    response = await send_request(resources, resources.http_client.build_request("GET", url))
     if response.status_code != HTTPStatus.OK:
         detail = f"{response.host} returned HTTP {response.status_code} for a photo"
         raise FeedError(FeedErrorCode.HTTP_ERROR, detail)

@@ -1,13 +1,8 @@
 """These tests use two uvicorn processes, since an ASGI transport buffers a stream."""
 
 import asyncio
-import os
-import socket
-import subprocess
-import sys
-from contextlib import ExitStack, asynccontextmanager, contextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from datetime import timedelta
-from pathlib import Path
 
 import httpx
 import pytest
@@ -17,39 +12,22 @@ from kerbline.areas.context import ActorRole, AreaContext, begin_area_write
 from kerbline.auth import access_tokens
 from kerbline.core.database import Base
 from kerbline.sync.events import LISTENER_APPLICATION_NAME
-from tests.support.feeds import FakeFixMyStreet, put_feed
+from tests.support.commands import TIMEOUT_SECONDS, run_server
+from tests.support.feeds import FEED_KEY, IDENTITY_FIELDS, FakeFixMyStreet, put_feed
 from tests.support.reports import INSIDE_POSITION
 
 CHANGE_EVENT = ["event: change", "data: {}"]
-TIMEOUT_SECONDS = 60
 SILENCE_SECONDS = 1
 LISTENER_FILTER = (
     "FROM pg_stat_activity WHERE datname = current_database() AND application_name = :name"
 )
 
 
-@contextmanager
-def run_server_process(settings):
-    environment = {
-        **os.environ,
-        "DATABASE_URL": settings.database_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "PUBLIC_URL": settings.public_url,
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-        "SMTP_HOST": settings.smtp_host,
-        "MAIL_FROM": settings.mail_from,
-        "FEED_ALLOWED_HOSTS": "",
-    }
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        command = [sys.executable, "-m", "uvicorn", "--factory", "--no-access-log"]
-        command += ["--fd", str(listener.fileno()), "kerbline.app:create_production_app"]
-        with subprocess.Popen(
-            command, cwd=Path(__file__).parents[2], env=environment, pass_fds=[listener.fileno()]
-        ) as process:
-            try:
-                yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-            finally:
-                process.terminate()
+def set_environment(patch, settings):
+    patch.setenv("SECRET_KEY", settings.secret_key.get_secret_value())
+    patch.setenv("FEED_ALLOWED_HOSTS", "")
+    for name in ("database_url", "public_url", "media_directory", "smtp_host", "mail_from"):
+        patch.setenv(name.upper(), str(getattr(settings, name)))
 
 
 async def wait_until_listening(resources, process_count):
@@ -64,19 +42,26 @@ async def wait_until_listening(resources, process_count):
 
 
 @pytest.fixture(scope="module")
-async def server_processes(shared_app):
+async def servers(shared_app, tmp_path_factory):
     resources = shared_app.state.resources
     # The processes run background jobs, which must not find an earlier test's mail or feeds.
     async with resources.engine.begin() as connection:
         await connection.execute(text(f"TRUNCATE {', '.join(Base.metadata.tables)}"))
-    with ExitStack() as stack:
-        yield [stack.enter_context(run_server_process(resources.settings)) for _ in range(2)]
+    log_directory = tmp_path_factory.mktemp("logs")
+    async with AsyncExitStack() as stack:
+        with pytest.MonkeyPatch.context() as patch:
+            set_environment(patch, resources.settings)
+            servers = [
+                await stack.enter_async_context(run_server(log_directory / name))
+                for name in ("first.log", "second.log")
+            ]
+        yield servers
 
 
 @pytest.fixture
-async def server_urls(server_processes, resources):
-    await wait_until_listening(resources, len(server_processes))
-    return server_processes
+async def server_urls(servers, resources):
+    await wait_until_listening(resources, len(servers))
+    return [server.client.base_url for server in servers]
 
 
 def create_http_client(url, headers=None):
@@ -187,3 +172,15 @@ async def test_open_streams_hold_no_pooled_connection(server_urls, agent):
         response = await client.get("/reports")
 
         assert {item.status_code for item in [*streams, response]} == {200}
+
+
+async def test_process_log_holds_no_feed_key_or_identity_field(servers, admin, area):
+    await put_feed(admin, "fixmystreet", baseUrl=None)
+    fixmystreet = FakeFixMyStreet(servers[0].client, area)
+
+    await fixmystreet.get_updates()
+    await fixmystreet.post_comment(await fixmystreet.create_report())
+
+    log = servers[0].log_path.read_text()
+    assert "servicerequestupdates.xml" in log
+    assert [value for value in (FEED_KEY, *IDENTITY_FIELDS.values()) if value in log] == []

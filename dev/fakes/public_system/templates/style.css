@@ -148,6 +148,7 @@ button {
 	text-decoration: none;
 }
 time {
+	display: block;
 	margin: 0;
 	font-size: 13px;
 }
