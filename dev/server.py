@@ -127,7 +127,7 @@ def run_server(arguments: argparse.Namespace) -> None:
 def handle_stop_signal(signal_number: int, frame: FrameType | None) -> None:
     """Unwind once. A second signal would interrupt the removal of a temporary database."""
     for stop_signal in STOP_SIGNALS:
-        signal.signal(stop_signal, signal.SIG_IGN)
+        signal.signal(stop_signal, lambda *_: None)
     raise KeyboardInterrupt
 
 
