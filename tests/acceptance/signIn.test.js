@@ -12,7 +12,7 @@ beforeAll(async () => {
 test("an agent who signs in opens on Reports", async () => {
 	await renderSignedInApp(area.agent);
 
-	expect(await screen.findByRole("header", { name: "Reports" })).toBeOnTheScreen();
+	expect(await screen.findByRole("heading", { name: "Reports" })).toBeOnTheScreen();
 });
 
 test("a wrong password shows an error and keeps the email", async () => {
@@ -32,10 +32,10 @@ test("a user without an area sees Awaiting assignment", async () => {
 
 test("the session survives an offline restart", async () => {
 	const device = await renderSignedInApp(area.agent);
-	await screen.findByRole("header", { name: "Reports" });
+	await screen.findByRole("heading", { name: "Reports" });
 
 	await device.setConnected(false);
 	restartApp(device);
 
-	expect(await screen.findByRole("header", { name: "Reports" })).toBeOnTheScreen();
+	expect(await screen.findByRole("heading", { name: "Reports" })).toBeOnTheScreen();
 });

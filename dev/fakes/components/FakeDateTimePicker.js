@@ -1,6 +1,8 @@
-import { clamp, format, isValid, parse } from "date-fns";
+import { format, isValid, parse } from "date-fns";
 import { useState } from "react";
 import { Button, Modal, StyleSheet, Text, TextInput, View } from "react-native";
+
+import { clampDate } from "../../../src/adapters/clampDate";
 
 const PATTERNS = { date: "yyyy-MM-dd", time: "HH:mm" };
 
@@ -14,7 +16,7 @@ export function FakeDateTimePicker({ mode, value, minimumDate, maximumDate, onCo
 			: parse(text, PATTERNS.time, value);
 
 	function confirm() {
-		onConfirm(clamp(parsed, { start: minimumDate ?? parsed, end: maximumDate ?? parsed }));
+		onConfirm(clampDate(parsed, minimumDate, maximumDate));
 	}
 
 	return (

@@ -10,7 +10,7 @@ export function createFakeViewfinder({ getCurrentPhoto, getNextPhoto, video }) {
 		useEffect(() => {
 			notifyReady();
 			return () => finishRecording.current?.();
-		}, []);
+		}, [mode]);
 
 		useImperativeHandle(ref, () => ({
 			async takePhoto() {
