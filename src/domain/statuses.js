@@ -11,7 +11,7 @@ export const REPORT_STATUSES = [
 
 export const OPERATOR_STATUSES = ["approved", "scheduled", "collected", "not_found"];
 
-const TERMINAL_STATUSES = ["collected", "not_found", "closed_invalid"];
+export const TERMINAL_STATUSES = ["collected", "not_found", "closed_invalid"];
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 export function isReportOpen(report) {
@@ -29,4 +29,9 @@ export function isOperationOpen(operation) {
 /** Whether a report or an operation is open or ended in the last 30 days. */
 export function isWithinRetention(record) {
 	return !record.endedAt || Date.now() - Date.parse(record.endedAt) < RETENTION_MS;
+}
+
+/** Returns the instant before which a report must have ended to be absent from the phone. */
+export function getRetentionCutoff() {
+	return new Date(Date.now() - RETENTION_MS).toISOString();
 }
