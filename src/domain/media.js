@@ -18,3 +18,16 @@ export function findCoverPhoto(report) {
 export function findMedia(report, mediaId) {
 	return report.media.find((media) => media.id === mediaId) ?? null;
 }
+
+/** The media that the viewer pages through with `media`. A drawing is viewed alone. */
+export function listRelatedMedia(report, media) {
+	if (media.kind === "drawing") return [media];
+	return report.media.filter(
+		({ kind, purpose }) => kind !== "drawing" && purpose === media.purpose,
+	);
+}
+
+/** Compares whole seconds, as the gallery shows them: a 30 s recording lasts a few frames longer. */
+export function isVideoTooLong({ kind, durationSeconds = 0 }) {
+	return kind === "video" && Math.round(durationSeconds) > MAX_VIDEO_SECONDS;
+}
