@@ -8,6 +8,7 @@ from contextlib import asynccontextmanager, contextmanager, suppress
 from datetime import UTC, datetime
 from uuid import UUID
 
+import anyio
 import psycopg
 from fastapi import FastAPI
 from sqlalchemy import make_url
@@ -86,15 +87,26 @@ async def run_change_listener(app: FastAPI) -> AsyncIterator[None]:
             await task
 
 
+async def wait_for_change(
+    signal: asyncio.Event, shutdown_event: anyio.Event, timeout_seconds: float
+) -> bool:
+    """Return False on a timeout and when the server shuts down."""
+    tasks = [asyncio.create_task(signal.wait()), asyncio.create_task(shutdown_event.wait())]
+    try:
+        await asyncio.wait(tasks, timeout=timeout_seconds, return_when=asyncio.FIRST_COMPLETED)
+    finally:
+        for task in tasks:
+            task.cancel()
+    return signal.is_set() and not shutdown_event.is_set()
+
+
 async def stream_changes(
-    listener: ChangeListener, area_id: UUID, expires_at: datetime
+    listener: ChangeListener, area_id: UUID, expires_at: datetime, shutdown_event: anyio.Event
 ) -> AsyncIterator[ServerSentEvent]:
-    """Yield one event at once and one after each change, until `expires_at`."""
+    """Yield one event at once and one after each change, until `expires_at` or a shutdown."""
     with listener.subscribe(area_id) as signal:
         while (remaining_seconds := (expires_at - datetime.now(UTC)).total_seconds()) > 0:
             signal.clear()
             yield ServerSentEvent(event="change", data="{}")
-            try:
-                await asyncio.wait_for(signal.wait(), remaining_seconds)
-            except TimeoutError:
+            if not await wait_for_change(signal, shutdown_event, remaining_seconds):
                 return

@@ -1,3 +1,4 @@
+import anyio
 from fastapi import APIRouter, Request
 from sse_starlette import EventSourceResponse
 
@@ -10,6 +11,7 @@ from kerbline.sync.events import stream_changes
 from kerbline.sync.schemas import DeltaResponse
 
 PING_INTERVAL_SECONDS = 15
+SHUTDOWN_GRACE_SECONDS = 5
 
 router = APIRouter(tags=["sync"])
 
@@ -34,5 +36,11 @@ async def stream_events(
     An event carries no data: the client responds with `GET /reports?since=`. The stream ends
     when the access token expires.
     """
-    events = stream_changes(request.app.state.change_listener, context.area_id, claims.expires_at)
-    return EventSourceResponse(events, ping=PING_INTERVAL_SECONDS)
+    listener = request.app.state.change_listener
+    shutdown_event = anyio.Event()
+    return EventSourceResponse(
+        stream_changes(listener, context.area_id, claims.expires_at, shutdown_event),
+        ping=PING_INTERVAL_SECONDS,
+        shutdown_event=shutdown_event,
+        shutdown_grace_period=SHUTDOWN_GRACE_SECONDS,
+    )
