@@ -10,6 +10,7 @@ from kerbline.areas.router import router as areas_router
 from kerbline.auth.invites_router import router as invites_router
 from kerbline.auth.pages_router import router as pages_router
 from kerbline.auth.router import router as auth_router
+from kerbline.auth.upload_guard import UploadGuardMiddleware
 from kerbline.core import errors
 from kerbline.core.body_limits import BodyLimitMiddleware
 from kerbline.core.database import create_database_engine
@@ -75,6 +76,7 @@ def create_api() -> FastAPI:
         app.include_router(router)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(UploadGuardMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(DefaultHeadersMiddleware)
     app.add_middleware(RequestLoggingMiddleware)

@@ -14,7 +14,7 @@
       <p style="margin: 0 0 24px;">{% block introduction %}{% endblock %} Open this email on the phone that has the Kerbline app.</p>
       <a href="{{ link }}" style="display: block; padding: 15px; background: #1A6BFF; border-radius: 16px; color: #FFFFFF; font-weight: 700; text-align: center; text-decoration: none;">{% block action %}{% endblock %}</a>
       <p style="margin: 24px 0 8px; color: #6D6359; font-size: 13px;">Or paste this code in the app:</p>
-      <p style="margin: 0; padding: 12px; background: #F7F4EF; border-radius: 14px; font: 14px Menlo, Consolas, monospace; text-align: center; word-break: break-all;">{{ code }}</p>
+      <p style="margin: 0; padding: 12px 8px; background: #F7F4EF; border-radius: 14px; font: 13px Menlo, Consolas, monospace; text-align: center; word-break: break-all;">{{ code }}</p>
     </div>
     <p style="margin: 16px 8px 0; color: #6D6359; font-size: 13px;">{% block footer %}{% endblock %}</p>
   </div>
