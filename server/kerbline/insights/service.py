@@ -8,13 +8,12 @@ from sqlalchemy import ARRAY, ColumnElement, DateTime, SQLColumnExpression, func
 from kerbline.areas.context import AreaContext
 from kerbline.areas.service import get_area
 from kerbline.insights.schemas import AgeBand, InsightsResponse, StatusCount, Week
-from kerbline.reports.models import TERMINAL_STATUSES, Report, ReportStatus
+from kerbline.reports.models import OPEN_STATUSES, Report, ReportStatus
 from kerbline.reports.visibility import build_visibility_filter
 
 WEEK_COUNT = 12
 # The first day of each age band after the one that starts at 0.
 AGE_BAND_LIMITS = (7, 14, 30)
-OPEN_STATUSES = [status for status in ReportStatus if status not in TERMINAL_STATUSES]
 
 InstantColumn = SQLColumnExpression[datetime | None]
 

@@ -3,9 +3,8 @@
 import asyncio
 from collections.abc import Sequence
 from dataclasses import dataclass, field
-from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
+from sqlalchemy import ARRAY, Text, Uuid, any_, cast, func, select, update
 
 from kerbline.areas.context import AreaContext, AreaWrite, begin_area_write
 from kerbline.areas.geometry import Boundary, Ring, build_boundary, compute_coverage
@@ -16,8 +15,6 @@ from kerbline.reports.models import Report, ReportStatus
 
 # Hiding such a report would leave an authorised removal that nobody can see or hold.
 BLOCKING_STATUSES = (ReportStatus.APPROVED, ReportStatus.SCHEDULED)
-# Other requests are served between batches.
-BATCH_SIZE = 5_000
 
 
 class BoundaryHidesApprovedReportsError(ApiError):
@@ -27,34 +24,35 @@ class BoundaryHidesApprovedReportsError(ApiError):
 
 @dataclass
 class CoverageChange:
-    hidden_ids: list[UUID] = field(default_factory=list)
-    restored_ids: list[UUID] = field(default_factory=list)
+    hidden_ids: list[str] = field(default_factory=list)
+    restored_ids: list[str] = field(default_factory=list)
     blocking_count: int = 0
 
 
 async def compute_coverage_change(context: AreaContext, boundary: Boundary) -> CoverageChange:
-    change = CoverageChange()
-    result = await context.session.stream(
-        select(
-            Report.id,
-            Report.lat,
-            Report.lng,
-            Report.is_in_area,
-            Report.status.in_(BLOCKING_STATUSES),
-        )
-        .where(Report.area_id == context.area_id)
-        .execution_options(yield_per=BATCH_SIZE)
+    # One array per column, with ids as text, loads several times faster than a row per report.
+    columns = (
+        cast(Report.id, Text),
+        Report.lat,
+        Report.lng,
+        Report.is_in_area,
+        Report.status.in_(BLOCKING_STATUSES),
     )
-    async for rows in result.partitions():
-        _, lats, lngs, *_ = zip(*rows, strict=True)
-        coverage = await asyncio.to_thread(compute_coverage, boundary.geometry, lats, lngs)
-        for row, is_covered in zip(rows, coverage, strict=True):
-            report_id, _, _, was_covered, is_blocking = row
-            if was_covered and not is_covered:
-                change.hidden_ids.append(report_id)
-                change.blocking_count += is_blocking
-            elif is_covered and not was_covered:
-                change.restored_ids.append(report_id)
+    result = await context.session.execute(
+        select(*map(func.array_agg, columns)).where(Report.area_id == context.area_id)
+    )
+    ids, lats, lngs, previous_coverage, blocking_flags = (array or [] for array in result.one())
+    coverage = await asyncio.to_thread(compute_coverage, boundary.geometry, lats, lngs)
+
+    change = CoverageChange()
+    for report_id, was_covered, is_covered, is_blocking in zip(
+        ids, previous_coverage, coverage, blocking_flags, strict=True
+    ):
+        if was_covered and not is_covered:
+            change.hidden_ids.append(report_id)
+            change.blocking_count += is_blocking
+        elif is_covered and not was_covered:
+            change.restored_ids.append(report_id)
     return change
 
 
@@ -71,9 +69,10 @@ async def apply_coverage_change(write: AreaWrite, change: CoverageChange) -> Non
         raise BoundaryHidesApprovedReportsError(
             f"the boundary excludes {change.blocking_count} approved or scheduled reports"
         )
+    ids = func.string_to_array(",".join(change.hidden_ids + change.restored_ids), ",")
     await write.session.execute(
         update(Report)
-        .where(Report.id == any_(literal(change.hidden_ids + change.restored_ids, ARRAY(Uuid))))
+        .where(Report.id == any_(cast(ids, ARRAY(Uuid))))
         .values(
             is_in_area=~Report.is_in_area,
             version=Report.version + 1,
