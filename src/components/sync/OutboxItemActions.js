@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useDiscardItem, useRetryItem } from "../../hooks/useOutboxActions";
+import { describeDiscard, describeItem } from "../../messages/outbox";
+import { Row } from "../layout/Row";
+import { DiscardButton } from "./DiscardButton";
+import { findEditRoute } from "./editRoutes";
+import { ItemButton } from "./ItemButton";
+
+/** What the user can do with an outbox item. `report` is null when it is not on the phone. */
+export function OutboxItemActions({ item, report }) {
+	const navigation = useNavigation();
+	const retry = useRetryItem();
+	const discard = useDiscardItem();
+	const subject = describeItem(item).label;
+	const editRoute = item.state !== "conflict" && findEditRoute(item, report);
+
+	return (
+		<Row wraps>
+			{item.state === "conflict" && (
+				<ItemButton
+					label="Choose what to keep"
+					subject={subject}
+					variant="primary"
+					onPress={() => navigation.navigate("Conflict", { itemId: item.id })}
+				/>
+			)}
+			{editRoute && (
+				<ItemButton
+					label="Edit"
+					subject={subject}
+					onPress={() => navigation.navigate(editRoute.name, editRoute.params)}
+				/>
+			)}
+			{item.state === "failed" && (
+				<ItemButton
+					label="Retry"
+					subject={subject}
+					isLoading={retry.isRunning}
+					onPress={() => retry.run(item.id)}
+				/>
+			)}
+			<DiscardButton
+				id={item.id}
+				subject={subject}
+				title="Discard this change?"
+				message={describeDiscard(item, report)}
+				discard={discard}
+			/>
+		</Row>
+	);
+}
