@@ -60,6 +60,22 @@ const LAYER_ZONES = [
 	},
 ];
 
+// Node and Chromium have these, so no test would notice that a phone may not.
+const UNAVAILABLE_PROPERTIES = [
+	...[
+		"DisplayNames",
+		"ListFormat",
+		"Locale",
+		"PluralRules",
+		"RelativeTimeFormat",
+		"Segmenter",
+		"supportedValuesOf",
+	].map((property) => ({ object: "Intl", property })),
+	{ object: "crypto" },
+	{ property: "throwIfAborted" },
+	{ property: "toSorted" },
+].map((restriction) => ({ ...restriction, message: "React Native on Hermes may lack it." }));
+
 function declareGlobals(names) {
 	return { globals: Object.fromEntries(names.map((name) => [name, "readonly"])) };
 }
@@ -73,6 +89,7 @@ module.exports = defineConfig([
 		ignores: TEST_FILES,
 		rules: {
 			"import/no-default-export": "error",
+			"no-restricted-properties": ["error", ...UNAVAILABLE_PROPERTIES],
 			"import/no-restricted-paths": ["error", { basePath: __dirname, zones: LAYER_ZONES }],
 		},
 	},

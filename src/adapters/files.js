@@ -1,6 +1,8 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
-import { downloadAsync, FileSystemSessionType } from "expo-file-system/legacy";
+
+// An iOS background session waits for days for a connection instead of rejecting.
+const SESSION_TYPE = "foreground";
 
 const TRANSFER_DIRECTORY = "Transfers";
 
@@ -69,13 +71,19 @@ export const files = {
 			}));
 	},
 
-	// File.downloadFileAsync exposes an error's HTTP status only within its message text.
 	downloadFile: ({ url, headers, path }) =>
-		runWithTemporaryFile(async ({ uri }) => {
-			const sessionType = FileSystemSessionType.FOREGROUND;
-			const { status } = await downloadAsync(url, uri, { headers, sessionType });
-			if (status >= 200 && status < 300) await moveToDocuments(uri, path);
-			return { status };
+		runWithTemporaryFile(async (temporaryFile) => {
+			const options = { headers, sessionType: SESSION_TYPE };
+			try {
+				await File.createDownloadTask(url, temporaryFile, options).downloadAsync();
+			} catch (error) {
+				// The status of a non-2xx response is available only in the message.
+				const statusMatch = /\bHTTP (\d{3})\b/.exec(error.message);
+				if (!statusMatch) throw error;
+				return { status: Number(statusMatch[1]) };
+			}
+			await moveToDocuments(temporaryFile.uri, path);
+			return { status: 200 };
 		}),
 
 	async uploadFile({ url, method, headers, uri, mimeType, fields = {}, onProgress, signal }) {
@@ -88,8 +96,7 @@ export const files = {
 			parameters: Object.fromEntries(
 				Object.entries(fields).map(([name, value]) => [name, String(value)]),
 			),
-			// An iOS background session waits for days for a connection instead of rejecting.
-			sessionType: "foreground",
+			sessionType: SESSION_TYPE,
 			onProgress({ bytesSent, totalBytes }) {
 				if (totalBytes > 0) onProgress?.(bytesSent / totalBytes);
 			},
