@@ -27,6 +27,7 @@ export function createHttpClient({ adapters, credentials, signal }) {
 		timeout: REQUEST_TIMEOUT_MS,
 		adapter: "fetch",
 		env: { fetch: adapters.fetch, Request: null, Response: null },
+		paramsSerializer: { indexes: null },
 		responseType: "text",
 		validateStatus: null,
 		signal,
