@@ -10,7 +10,7 @@
 	</head>
 	<body>
 		<iframe id="phone" title="Kerbline app"></iframe>
-		<form id="controls">
+		<form id="controls" inert>
 			<h1>Kerbline preview</h1>
 			<p id="status" role="status">Bundling the app…</p>
 

@@ -10,6 +10,7 @@ let pendingLogin = null;
 
 function restartApp() {
 	device = null;
+	form.inert = true;
 	phone.contentWindow.location.reload();
 }
 
@@ -85,6 +86,8 @@ window.addEventListener("previewready", ({ detail }) => {
 		const position = device.getSetting("position");
 		controls.position.value = JSON.stringify(position, ["accuracy", "lat", "lng"]);
 	}
+	showDeviceState();
+	form.inert = false;
 });
 
 for (const name of PERMISSION_NAMES) {
@@ -99,7 +102,6 @@ controls.openLink.onclick = () => device.emitLink(controls.link.value);
 form.onsubmit = (event) => event.preventDefault();
 
 setInterval(() => {
-	form.inert = !device;
 	if (device) {
 		showDeviceState();
 		if (pendingLogin) {
