@@ -80,3 +80,19 @@ export function moveId(ids, id, offset) {
 	const index = ids.indexOf(id) + offset;
 	return [...otherIds.slice(0, index), id, ...otherIds.slice(index)];
 }
+
+/** Whether `report` can be chosen in the form of `operation`, which is null for a new one. */
+export function isCandidate(report, operation) {
+	const stop = operation && findStop(operation, report.id);
+	return isSchedulable(report) || stop?.state === "pending";
+}
+
+/** Returns a stop for each of a form's `reportIds`. One that cannot be saved is "unavailable". */
+export function buildDraftStops(reportIds, operation, reports) {
+	return reportIds.map((reportId, index) => {
+		const report = reports.find(({ id }) => id === reportId) ?? null;
+		const routeStop = operation?.routeStops.find((stop) => stop.reportId === reportId);
+		const state = routeStop?.state ?? (isSchedulable(report) ? "pending" : "unavailable");
+		return { reportId, report, state, number: index + 1, isQueued: routeStop?.isQueued ?? false };
+	});
+}

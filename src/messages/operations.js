@@ -11,6 +11,8 @@ export const STOP_STATE_OPTIONS = {
 	held: { label: "On hold", icon: "pause-circle", tone: "error" },
 	removed: { label: "Removed", icon: "remove-circle", tone: "neutral" },
 	cancelled: { label: "Cancelled", icon: "ban", tone: "neutral" },
+	// Only in the form: a chosen vehicle that can no longer be scheduled.
+	unavailable: { label: "No longer available", icon: "alert-circle", tone: "error" },
 };
 
 export const OPERATION_ERROR_MESSAGES = {

@@ -10,6 +10,7 @@ import { DRAWING_ROUTES } from "../screens/drawing/routes";
 import { INSIGHT_ROUTES } from "../screens/insights/routes";
 import { INSPECTION_ROUTES } from "../screens/inspection/routes";
 import { OPERATION_ROUTES } from "../screens/operations/routes";
+import { StopAlertHost } from "../screens/operations/StopAlertHost";
 import { REPORT_ROUTES } from "../screens/reports/routes";
 import { SETTINGS_ROUTES } from "../screens/settings/routes";
 import { SYNC_ROUTES } from "../screens/sync/routes";
@@ -54,6 +55,7 @@ export function RootStack() {
 					<Stack.Screen key={name} name={name} component={component} />
 				))}
 			</Stack.Navigator>
+			{user?.areaId && user.role === "operator" && <StopAlertHost />}
 		</NavigationContainer>
 	);
 }

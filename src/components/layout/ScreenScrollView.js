@@ -14,15 +14,20 @@ export function useScrollToView() {
 	return useContext(ScrollToViewContext);
 }
 
-export function ScreenScrollView({ contentStyle, children, ...props }) {
-	const scrollViewRef = useRef(null);
+/** `ref`, if given, is a ref object or an animated ref. */
+export function ScreenScrollView({ ref, contentStyle, children, ...props }) {
+	const ownRef = useRef(null);
+	const scrollViewRef = ref ?? ownRef;
 	const contentRef = useRef(null);
 
-	const scrollToView = useCallback((view) => {
-		view.measureLayout(contentRef.current, (x, y) =>
-			scrollViewRef.current?.scrollTo({ y: Math.max(y - spacing.xl, 0) }),
-		);
-	}, []);
+	const scrollToView = useCallback(
+		(view) => {
+			view.measureLayout(contentRef.current, (x, y) =>
+				scrollViewRef.current?.scrollTo({ y: Math.max(y - spacing.xl, 0) }),
+			);
+		},
+		[scrollViewRef],
+	);
 
 	return (
 		<KeyboardAwareScrollView

@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+
+import { Row } from "../../components/layout/Row";
+import { MediaImage } from "../../components/reports/MediaImage";
+import { findMedia, listPhotos } from "../../domain/media";
+
+const MAX_TILE_COUNT = 3;
+
+/** The first photos of an inspection, and its damage drawing. */
+export function EvidenceStrip({ report }) {
+	const drawing = report.drawing && findMedia(report, report.drawing.imageId);
+	const photos = listPhotos(report, "inspection").slice(0, MAX_TILE_COUNT - (drawing ? 1 : 0));
+	const tiles = drawing ? [...photos, drawing] : photos;
+	return (
+		<Row gap="xs" style={styles.strip}>
+			{tiles.map((media, index) => (
+				<MediaImage
+					key={media.id}
+					media={media}
+					variant={tiles.length === 1 ? "full" : "thumbnail"}
+					style={index === 0 ? styles.firstTile : styles.tile}
+				/>
+			))}
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({
+	strip: { height: 104, alignItems: "stretch", gap: 6 },
+	firstTile: { flex: 2 },
+	tile: { flex: 1 },
+});

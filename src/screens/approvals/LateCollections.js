@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { ListCard } from "../../components/layout/ListCard";
+import { ListRow } from "../../components/layout/ListRow";
+import { Section } from "../../components/layout/Section";
+import { formatDateTime, joinParts } from "../../messages/format";
+import { identifyVehicle } from "../../messages/vehicle";
+import { spacing } from "../../theme/metrics";
+
+function describeCollection({ collection, hold }) {
+	return joinParts(
+		hold ? "Collected while on hold" : "Collected after it left the route",
+		formatDateTime(collection.occurredAt),
+		collection.destination,
+	);
+}
+
+/** Vehicles that a crew collected before learning that the stop had been withdrawn. */
+export function LateCollections({ reports }) {
+	const navigation = useNavigation();
+	if (reports.length === 0) return null;
+	return (
+		<View style={styles.section}>
+			<Section title="Late collections to follow up">
+				<ListCard>
+					{reports.map((report) => (
+						<ListRow
+							key={report.id}
+							icon="warning"
+							tone={report.hold ? "error" : "warning"}
+							title={identifyVehicle(report)}
+							subtitle={describeCollection(report)}
+							onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}
+						/>
+					))}
+				</ListCard>
+			</Section>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	section: { paddingBottom: spacing.lg },
+});

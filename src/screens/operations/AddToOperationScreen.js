@@ -1,0 +1,106 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Callout } from "../../components/feedback/Callout";
+import { OnlineButton } from "../../components/feedback/OnlineButton";
+import { ChoiceList } from "../../components/forms/ChoiceList";
+import { Card } from "../../components/layout/Card";
+import { Screen } from "../../components/layout/Screen";
+import { ReportGate } from "../../components/reports/ReportGate";
+import { ReportSummary } from "../../components/reports/ReportSummary";
+import { isSchedulable, MAX_STOP_COUNT } from "../../domain/operations";
+import { sortBySchedule } from "../../domain/schedule";
+import { useOperations } from "../../hooks/useOperations";
+import { useSaveOperation } from "../../hooks/useSaveOperation";
+import { formatCount, joinParts } from "../../messages/format";
+import { formatSchedule, OPERATION_ERROR_MESSAGES } from "../../messages/operations";
+import { OPERATION_STATUS_OPTIONS } from "../../messages/options";
+
+const TITLE = "Add to operation";
+
+function hasRoom(operation) {
+	return !operation.isFinished && operation.reportIds.length < MAX_STOP_COUNT;
+}
+
+function buildOption(operation) {
+	const status = OPERATION_STATUS_OPTIONS[operation.status];
+	const stopCount = formatCount(operation.reportIds.length, "stop");
+	return {
+		label: formatSchedule(operation),
+		icon: status.icon,
+		description: joinParts(operation.truckLabel, stopCount, status.label),
+	};
+}
+
+function OperationChoice({ report }) {
+	const navigation = useNavigation();
+	const operations = sortBySchedule(useOperations().filter(hasRoom));
+	const [selectedId, setSelectedId] = useState(null);
+	const selectedOperation = operations.find(({ id }) => id === selectedId);
+	const save = useSaveOperation({
+		successMessage: "Added to the operation",
+		errorMessages: OPERATION_ERROR_MESSAGES,
+	});
+	const isAvailable = isSchedulable(report) || save.isRunning;
+
+	async function addReport() {
+		const { id, version, reportIds } = selectedOperation;
+		const { isSuccess } = await save.run({ id, version, reportIds: [...reportIds, report.id] });
+		if (isSuccess) navigation.goBack();
+	}
+
+	const footer = isAvailable && (
+		<>
+			<Button
+				label="New operation"
+				icon="add"
+				variant={operations.length > 0 ? "secondary" : "primary"}
+				onPress={() => navigation.replace("OperationForm", { reportIds: [report.id] })}
+			/>
+			{operations.length > 0 && (
+				<OnlineButton
+					label="Add as last stop"
+					isDisabled={!selectedOperation}
+					isLoading={save.isRunning}
+					onPress={addReport}
+				/>
+			)}
+		</>
+	);
+
+	return (
+		<Screen title={TITLE} footer={footer} offlineMessage="Offline. Planning needs a connection.">
+			<Card>
+				<ReportSummary report={report} />
+			</Card>
+			{!isAvailable && (
+				<Callout tone="warning" message="This vehicle has just been scheduled or put on hold." />
+			)}
+			{isAvailable && operations.length === 0 && (
+				<AppText color="textSecondary" isCentered>
+					No open operation has room for it. Plan a new one.
+				</AppText>
+			)}
+			{isAvailable && operations.length > 0 && (
+				<Card>
+					<ChoiceList
+						label="Operation"
+						options={Object.fromEntries(operations.map((item) => [item.id, buildOption(item)]))}
+						value={selectedId}
+						onChange={setSelectedId}
+					/>
+				</Card>
+			)}
+		</Screen>
+	);
+}
+
+export function AddToOperationScreen({ route }) {
+	return (
+		<ReportGate reportId={route.params.reportId} title={TITLE}>
+			{(report) => <OperationChoice report={report} />}
+		</ReportGate>
+	);
+}

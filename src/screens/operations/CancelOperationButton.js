@@ -1,0 +1,40 @@
+import { useState } from "react";
+
+import { ConfirmSheet } from "../../components/feedback/ConfirmSheet";
+import { OnlineButton } from "../../components/feedback/OnlineButton";
+import { useSaveOperation } from "../../hooks/useSaveOperation";
+import { formatCount } from "../../messages/format";
+import { formatSchedule, OPERATION_ERROR_MESSAGES } from "../../messages/operations";
+
+export function CancelOperationButton({ operation }) {
+	const [isConfirming, setIsConfirming] = useState(false);
+	const save = useSaveOperation({ successMessage: "Operation cancelled", showsErrorToast: false });
+	const { id, version, truckLabel, pendingStops } = operation;
+	const vehicleCount = formatCount(pendingStops.length, "vehicle");
+
+	return (
+		<>
+			<OnlineButton
+				label="Cancel operation"
+				variant="destructiveText"
+				isCompact
+				offlineReason="Reordering, editing and cancelling need a connection."
+				onPress={() => setIsConfirming(true)}
+			/>
+			{isConfirming && (
+				<ConfirmSheet
+					title="Cancel this operation?"
+					message={`${truckLabel}, ${formatSchedule(operation)}. ${vehicleCount} will return to Approved. Recorded outcomes are kept.`}
+					confirmLabel="Yes, cancel it"
+					cancelLabel="Keep operation"
+					isDestructive
+					isLoading={save.isRunning}
+					error={save.error}
+					errorMessages={OPERATION_ERROR_MESSAGES}
+					onConfirm={() => save.run({ id, version, status: "cancelled" })}
+					onClose={() => setIsConfirming(false)}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,133 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Callout } from "../../components/feedback/Callout";
+import { DiscardSheet } from "../../components/forms/DiscardSheet";
+import { Screen } from "../../components/layout/Screen";
+import { ReportGate } from "../../components/reports/ReportGate";
+import { findStop, isStopPending, isStopWithdrawn } from "../../domain/operations";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useRecordOutcome } from "../../hooks/useRecordOutcome";
+import { describeWithdrawal, formatStopName, STOP_STATE_OPTIONS } from "../../messages/operations";
+import { OperationGate } from "./OperationGate";
+import { OutcomeFields } from "./OutcomeFields";
+import { VehicleIdentity } from "./VehicleIdentity";
+
+const OUTCOME_TEXTS = {
+	collected: {
+		title: "Confirm collection",
+		prompt: "Check that this is the vehicle in front of you.",
+		getConfirmLabel: (name) => `Mark ${name} collected`,
+	},
+	not_found: {
+		title: "Vehicle not found",
+		prompt: "This ends the case. If it is there but can't be lifted, choose Could not collect.",
+		getConfirmLabel: (name) => `Mark ${name} not found`,
+	},
+	collection_failed: {
+		title: "Could not collect",
+		prompt: "The vehicle returns to Approved, with your reason for the next crew.",
+		getConfirmLabel: (name) => `Leave ${name} in place`,
+	},
+};
+
+const EMPTY_VALUES = { photo: null, destination: "", reasonCode: null, note: "" };
+
+function StopChangedCallout({ stop }) {
+	if (isStopWithdrawn(stop)) {
+		return <Callout tone="error" title="Leave this vehicle" message={describeWithdrawal(stop)} />;
+	}
+	const message = `This stop already has an outcome: ${STOP_STATE_OPTIONS[stop.state].label}.`;
+	return <Callout tone="warning" message={message} />;
+}
+
+function OutcomeForm({ operationId, stop, report, outcome }) {
+	const navigation = useNavigation();
+	const { control, handleSubmit, formState } = useForm({ defaultValues: EMPTY_VALUES });
+	const { title, prompt, getConfirmLabel } = OUTCOME_TEXTS[outcome];
+	const name = formatStopName(report);
+	const record = useRecordOutcome(
+		{ operationId, reportId: report.id },
+		{ successMessage: `${name}: ${STOP_STATE_OPTIONS[outcome].label.toLowerCase()}` },
+	);
+	const [isLateCollection, setIsLateCollection] = useState(false);
+	const [isRecorded, setIsRecorded] = useState(false);
+	const hasStopChanged = !isStopPending(stop) && !record.isRunning && !isRecorded;
+	const allowsLateCollection = outcome === "collected" && stop.state !== "collected";
+	const isBlocked = hasStopChanged && !(allowsLateCollection && isLateCollection);
+	const guard = useLeaveGuard(formState.isDirty && !isBlocked);
+
+	const submit = handleSubmit(async (values) => {
+		if (!(await record.run({ outcome, ...values })).isSuccess) return;
+		setIsRecorded(true);
+		guard.allowLeaving();
+		navigation.goBack();
+	});
+
+	const blockedFooter = (
+		<>
+			{allowsLateCollection && (
+				<Button
+					label="It is already on the truck"
+					variant="destructiveText"
+					isCompact
+					onPress={() => setIsLateCollection(true)}
+				/>
+			)}
+			<Button label="Go back" onPress={() => navigation.goBack()} />
+		</>
+	);
+	const confirmButton = (
+		<Button
+			label={getConfirmLabel(report.sheet?.plate ?? "this vehicle")}
+			variant={outcome === "not_found" || isLateCollection ? "destructive" : "primary"}
+			isLoading={record.isRunning || isRecorded}
+			onPress={submit}
+		/>
+	);
+
+	return (
+		<Screen
+			title={title}
+			offlineMessage="Offline. New holds can't reach this phone."
+			footer={isBlocked ? blockedFooter : confirmButton}
+		>
+			{isBlocked ? (
+				<StopChangedCallout stop={stop} />
+			) : (
+				<AppText color="textSecondary">
+					{isLateCollection
+						? "Record this only if the vehicle has left the street. It is flagged to the approvers."
+						: prompt}
+				</AppText>
+			)}
+			<VehicleIdentity report={report} />
+			{!isBlocked && <OutcomeFields outcome={outcome} control={control} />}
+			<DiscardSheet guard={guard} />
+		</Screen>
+	);
+}
+
+/** The route's `reportId` fixes the vehicle, whatever happens to the operation's order. */
+export function OutcomeScreen({ route }) {
+	const { operationId, reportId, outcome } = route.params;
+	return (
+		<OperationGate operationId={operationId}>
+			{(operation) => (
+				<ReportGate reportId={reportId} title={OUTCOME_TEXTS[outcome].title}>
+					{(report) => (
+						<OutcomeForm
+							operationId={operationId}
+							stop={findStop(operation, reportId)}
+							report={report}
+							outcome={outcome}
+						/>
+					)}
+				</ReportGate>
+			)}
+		</OperationGate>
+	);
+}

@@ -1,0 +1,122 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { pressLabel, waitForReport } from "../support/operationSteps";
+import { fillField, pressButton, renderSignedInApp } from "../support/renderApp";
+import { createTestArea } from "../support/testArea";
+
+const APPROVE_LABEL = "Approve collection of KX09-RTV";
+const REJECT_LABEL = "Send back KX09-RTV";
+
+let area;
+
+beforeEach(async () => {
+	area = await createTestArea();
+});
+
+async function openQueue(user = area.approver) {
+	const device = await renderSignedInApp(user);
+	await pressLabel("Approvals");
+	return device;
+}
+
+async function openOnlyCase(user) {
+	const device = await openQueue(user);
+	fireEvent.press(await screen.findByText("Just submitted"));
+	await screen.findByLabelText("Full report");
+	return device;
+}
+
+async function placeNotice(report) {
+	const photo = await area.uploadPhoto(report, { purpose: "notice" });
+	const notice = { photoId: photo.id, placedAt: new Date().toISOString() };
+	await area.agent.post(`/reports/${report.id}/notice`, notice);
+}
+
+test("check 7: Approve is disabled for the approver who submitted the report", async () => {
+	await area.createReport({ status: "submitted" });
+	const { version } = await area.agent.get("/me");
+	await area.admin.patch(`/users/${area.agent.id}`, { role: "approver", version });
+
+	await openOnlyCase(area.agent);
+
+	expect(screen.getByLabelText("Approve")).toBeDisabled();
+	expect(screen.getByText(/You submitted this report/)).toBeOnTheScreen();
+});
+
+test("check 8: Reject with an empty reason fails", async () => {
+	const report = await area.createReport({ status: "submitted" });
+	await openOnlyCase();
+
+	await pressButton("Reject");
+	await fillField("Reason", "  ");
+	await pressButton(REJECT_LABEL);
+
+	expect(await screen.findByText(/Enter a reason/)).toBeOnTheScreen();
+	expect((await area.getReport(report)).status).toBe("submitted");
+});
+
+test("check 8: Reject with a reason sends the report back to inspected", async () => {
+	const report = await area.createReport({ status: "submitted" });
+	await openOnlyCase();
+
+	await pressButton("Reject");
+	await fillField("Reason", "The plate is not visible");
+	await pressButton(REJECT_LABEL);
+
+	expect(await screen.findByText("Nothing to approve")).toBeOnTheScreen();
+	expect(await area.getReport(report)).toMatchObject({
+		status: "inspected",
+		approval: { note: "The plate is not visible" },
+	});
+});
+
+test("approving during a running notice needs an explicit confirmation", async () => {
+	const report = await area.createReport({ status: "submitted" });
+	await placeNotice(report);
+	await openOnlyCase();
+	await pressButton("Approve");
+
+	await pressButton(APPROVE_LABEL);
+	await screen.findByText(/Confirm this, or wait/);
+	await pressLabel("Approve before the notice ends");
+	await pressButton(APPROVE_LABEL);
+
+	await waitForReport(area, report, { status: "approved" });
+});
+
+test("a report that changes while it is open needs a fresh look, and the note is kept", async () => {
+	const report = await area.createReport({ status: "submitted" });
+	await openOnlyCase();
+	await pressButton("Approve");
+	await fillField("Decision note (optional)", "Owner not traced");
+
+	await placeNotice(report);
+
+	await screen.findByText("This report has changed");
+	expect(screen.queryByLabelText(APPROVE_LABEL)).toBeNull();
+	await pressButton("Show the latest details");
+	await screen.findByText("The notice is still running");
+	expect(screen.getByLabelText("Decision note (optional)")).toHaveDisplayValue("Owner not traced");
+});
+
+test("a decision is disabled offline", async () => {
+	await area.createReport({ status: "submitted" });
+	const device = await openOnlyCase();
+	await pressButton("Approve");
+
+	await device.setConnected(false);
+
+	await waitFor(() => expect(screen.getByLabelText(APPROVE_LABEL)).toBeDisabled());
+});
+
+test("a vehicle collected while on hold is flagged in the queue", async () => {
+	const report = await area.createReport({ status: "approved" });
+	const operation = await area.createOperation({ reports: [report], status: "in_progress" });
+	await area.agent.post(`/reports/${report.id}/hold`, { reasonCode: "reported_stolen" });
+	const outcome = { operationId: operation.id, outcome: "collected" };
+	await area.operator.post(`/reports/${report.id}/outcome`, outcome);
+
+	await openQueue();
+
+	expect(await screen.findByText(/^Collected while on hold ·/)).toBeOnTheScreen();
+});

@@ -1,0 +1,158 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import {
+	createAreaWithVehicles,
+	openNewOperation,
+	openOperation,
+	openOperationsTab,
+	pressLabel,
+	waitForReport,
+} from "../support/operationSteps";
+import { fillField, pressButton, renderSignedInApp, setPickerValue } from "../support/renderApp";
+
+const listIds = (reports) => reports.map(({ id }) => id);
+
+async function openNewForm(area) {
+	await openOperationsTab(area);
+	await pressButton("New operation");
+	await fillField("Truck", "Flatbed 4");
+}
+
+async function createOperation(area) {
+	await pressButton("Create operation");
+	await screen.findByLabelText("Start operation");
+	return (await area.operator.get("/operations"))[0];
+}
+
+test("check 9: an operation with three approved reports schedules them", async () => {
+	const { area, reports } = await createAreaWithVehicles(3);
+	await openNewForm(area);
+
+	await pressButton("Choose vehicles");
+	for (const { sheet } of reports) await pressLabel(new RegExp(`^${sheet.plate} `));
+	await pressButton("Done");
+	await createOperation(area);
+
+	const savedReports = await Promise.all(reports.map(area.getReport));
+	expect(savedReports.map(({ status }) => status)).toEqual(Array(3).fill("scheduled"));
+});
+
+test("stops chosen on the map are saved in the order of the taps", async () => {
+	const { area, reports } = await createAreaWithVehicles(2);
+	await openNewForm(area);
+
+	await pressButton("Choose vehicles");
+	await pressLabel("Map");
+	await pressLabel(reports[1].address);
+	await pressLabel(reports[0].address);
+	await pressButton("Done");
+
+	expect((await createOperation(area)).reportIds).toEqual([reports[1].id, reports[0].id]);
+});
+
+test("an operation without a vehicle is refused under the field", async () => {
+	const { area } = await createAreaWithVehicles(0);
+	await openNewForm(area);
+
+	await pressButton("Create operation");
+
+	expect(await screen.findByText("Choose at least one vehicle")).toBeOnTheScreen();
+});
+
+test("a window may cross midnight", async () => {
+	const { getOperation } = await openNewOperation(1);
+	await pressButton("Edit operation");
+
+	await pressButton(/^Until/);
+	await setPickerValue("02:00");
+	await screen.findByText("The next day");
+	await pressButton("Save operation");
+
+	await waitFor(async () => expect((await getOperation()).windowEnd).toBe("02:00"));
+});
+
+test("Shortest order sorts the stops from the phone's position and shows the saving", async () => {
+	const { area, reports } = await createAreaWithVehicles(3);
+	const { id } = await area.createOperation({ reports: [...reports].reverse() });
+	await openOperation(area);
+
+	await pressButton("Shortest order");
+
+	expect(await screen.findByText(/^440 m shorter/)).toBeOnTheScreen();
+	await waitFor(async () =>
+		expect((await area.operator.get(`/operations/${id}`)).reportIds).toEqual(listIds(reports)),
+	);
+});
+
+test("a stop is reordered without dragging", async () => {
+	const { reports, getOperation } = await openNewOperation(2);
+
+	await pressLabel(/^Stop 2,/);
+	await pressButton(/Move up/);
+
+	await waitFor(async () =>
+		expect((await getOperation()).reportIds).toEqual([reports[1].id, reports[0].id]),
+	);
+});
+
+test("a report is added to an operation from its detail", async () => {
+	const { area, reports } = await createAreaWithVehicles(2);
+	await area.createOperation({ reports: [reports[0]] });
+	await renderSignedInApp(area.operator);
+	fireEvent.press(await screen.findByText(reports[1].address));
+
+	await pressButton("Add to operation");
+	await pressLabel(/08:00–12:00/);
+	await pressButton("Add as last stop");
+
+	await waitForReport(area, reports[1], { status: "scheduled" });
+});
+
+test("removing a stop returns its report to approved, with no alert for the same phone", async () => {
+	const { area, reports } = await openNewOperation(2);
+
+	await pressLabel(/^Stop 2,/);
+	await pressButton(/Remove from operation/);
+	await pressButton("Remove stop");
+
+	await screen.findByText("Stop removed");
+	await waitForReport(area, reports[1], { status: "approved" });
+	expect(screen.queryByText("Do not collect")).toBeNull();
+});
+
+test("cancelling an operation returns its reports to approved", async () => {
+	const { area, reports } = await openNewOperation(1);
+
+	await pressButton("Cancel operation");
+	await pressButton("Yes, cancel it");
+
+	await screen.findByText(/^Ended /);
+	await waitForReport(area, reports[0], { status: "approved" });
+});
+
+test("two edits of one operation show the conflict choice, which keeps both changes", async () => {
+	const { area, operation, getOperation } = await openNewOperation(1);
+	await pressButton("Edit operation");
+	await fillField("Truck", "Crane 1");
+	const theirChanges = { crewNote: "Bring skates", version: operation.version };
+	await area.operator.patch(`/operations/${operation.id}`, theirChanges);
+
+	await pressButton("Save operation");
+	await screen.findByText("Updated by someone else");
+	await pressButton("Save these choices");
+
+	await waitFor(async () =>
+		expect(await getOperation()).toMatchObject({ truckLabel: "Crane 1", crewNote: "Bring skates" }),
+	);
+});
+
+test("a start during an edit is not a conflict", async () => {
+	const { area, operation, getOperation } = await openNewOperation(1);
+	await pressButton("Edit operation");
+	await fillField("Truck", "Crane 1");
+	await area.operator.post(`/operations/${operation.id}/start`, {});
+
+	await pressButton("Save operation");
+
+	await waitFor(async () => expect((await getOperation()).truckLabel).toBe("Crane 1"));
+});
