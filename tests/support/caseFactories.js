@@ -101,7 +101,7 @@ function createCaseFactories({ center, timezone, agent, approver, operator }) {
 		return getReport(report);
 	}
 
-	return { createReport, createOperation, uploadPhoto, getReport };
+	return { createReport, advanceReport, createOperation, uploadPhoto, getReport };
 }
 
 module.exports = { createCaseFactories };

@@ -1,1 +1,3 @@
-export const APPROVAL_ROUTES = {};
+import { DecisionScreen } from "./DecisionScreen";
+
+export const APPROVAL_ROUTES = { Decision: DecisionScreen };
