@@ -22,9 +22,9 @@ function openEditor({ store, outbox, drafts, reportViews }, reference) {
 /**
  * Edits a sheet, an offence or a drawing offline. `reference` is `{type, reportId, recordId?}`, and
  * its report must be on the phone. `record` and `draftValues` are as they were when the form opened.
- * `draftStatus` is "none", "saved" or "failed".
+ * `draftStatus` is "none", "saved" or "failed". `save` is `saveRecord` as an action.
  */
-export function useRecordEditor(reference, { successMessage }) {
+export function useRecordEditor(reference, { successMessage } = {}) {
 	const workspace = useWorkspace();
 	const { drafts, outbox } = workspace;
 	const [{ key, record, draftValues }] = useState(() => openEditor(workspace, reference));
@@ -48,13 +48,12 @@ export function useRecordEditor(reference, { successMessage }) {
 		await drafts.discardDraft(key).catch(() => {});
 	}
 
-	const save = useAction(
-		async (payload, files) => {
-			await outbox.enqueue({ ...reference, payload, files });
-			await discardDraft();
-		},
-		{ successMessage },
-	);
+	async function saveRecord(payload, files) {
+		await outbox.enqueue({ ...reference, payload, files });
+		await discardDraft();
+	}
 
-	return { record, draftValues, draftStatus, saveDraft, discardDraft, save };
+	const save = useAction(saveRecord, { successMessage });
+
+	return { record, draftValues, draftStatus, saveDraft, discardDraft, saveRecord, save };
 }
