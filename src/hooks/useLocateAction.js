@@ -13,8 +13,11 @@ function rejectAfterTimeout(promise) {
 	});
 }
 
-/** For a control that needs the position. `locate` asks for permission, then calls `onLocate`. */
-export function useLocateAction(onLocate) {
+/**
+ * For a control that needs the position. `locate` asks for permission, then calls `onLocate`.
+ * `onFailure(message)` is for a control in a modal, which covers toasts.
+ */
+export function useLocateAction(onLocate, onFailure = showErrorToast) {
 	const { position, requestPermission, getCurrentPosition } = useLocation();
 	const [status, setStatus] = useState("idle");
 
@@ -27,7 +30,7 @@ export function useLocateAction(onLocate) {
 		const fix = position ?? (await rejectAfterTimeout(getCurrentPosition()).catch(() => null));
 		setStatus("idle");
 		if (fix) onLocate({ lat: fix.lat, lng: fix.lng });
-		else showErrorToast("No GPS signal. Check that location is on, and try again outdoors.");
+		else onFailure("No GPS signal. Check that location is on, and try again outdoors.");
 	}
 
 	return {

@@ -1,28 +1,73 @@
-import { FlashList } from "@shopify/flash-list";
-import { useCallback } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 
-import { EmptyState } from "../../components/feedback/EmptyState";
+import { FloatingActionButton } from "../../components/FloatingActionButton";
 import { Screen } from "../../components/layout/Screen";
-import { TabHeader } from "../../components/layout/TabHeader";
-import { ReportCard } from "../../components/reports/ReportCard";
+import { useSession } from "../../context/SessionContext";
 import { useArea } from "../../hooks/useArea";
-import { useReports } from "../../hooks/useReports";
+import { useReportList } from "../../hooks/useReportList";
+import { ReportListView } from "./list/ReportListView";
+import { ReportMapView } from "./list/ReportMapView";
+import { ReportsHeader } from "./list/ReportsHeader";
+import { SortButton } from "./list/SortButton";
 
 export function ReportsScreen({ navigation }) {
+	const { user } = useSession();
 	const area = useArea();
-	const reports = useReports();
+	const [view, setView] = useState("list");
+	const [typedQuery, setTypedQuery] = useState("");
+	const [filter, setFilter] = useState("all");
+	const [sort, setSort] = useState({ order: "newest" });
+	const query = useDeferredValue(typedQuery);
+	const criteria = useMemo(() => ({ query, filter, sort }), [query, filter, sort]);
+	const { reports, matches, filterCounts } = useReportList(criteria);
+	// The map opens on the area, so the list's loading and error states stand until it is known.
+	const showsMap = view === "map" && area !== null;
+
 	const openReport = useCallback(
 		(report) => navigation.navigate("ReportDetail", { reportId: report.id }),
 		[navigation],
 	);
+
+	function clearCriteria() {
+		setTypedQuery("");
+		setFilter("all");
+	}
+
+	const header = (
+		<ReportsHeader
+			view={view}
+			onViewChange={setView}
+			query={typedQuery}
+			onQueryChange={setTypedQuery}
+			filter={filter}
+			filterCounts={filterCounts}
+			onFilterChange={setFilter}
+			sortButton={!showsMap && <SortButton sort={sort} onChange={setSort} />}
+		/>
+	);
+	const createButton = user.role === "agent" && (
+		<FloatingActionButton label="New report" onPress={() => navigation.navigate("NewReport")} />
+	);
+
 	return (
-		<Screen header={<TabHeader title="Reports" subtitle={area?.name} />} isScrollable={false}>
-			<FlashList
-				data={reports}
-				keyExtractor={(report) => report.id}
-				renderItem={({ item }) => <ReportCard report={item} onPress={openReport} />}
-				ListEmptyComponent={<EmptyState icon="car-outline" title="No reports in your area" />}
-			/>
+		<Screen header={header} isScrollable={false}>
+			{showsMap ? (
+				<ReportMapView area={area} matches={matches} onOpen={openReport}>
+					{createButton}
+				</ReportMapView>
+			) : (
+				<>
+					<ReportListView
+						reports={reports}
+						matches={matches}
+						criteria={criteria}
+						onOpen={openReport}
+						onSortChange={setSort}
+						onClearCriteria={clearCriteria}
+					/>
+					{createButton}
+				</>
+			)}
 		</Screen>
 	);
 }

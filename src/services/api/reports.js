@@ -26,7 +26,9 @@ export function createReportsApi(http) {
 		/** @returns {ReportPromise} */
 		withdrawApproval: (reportId, request, key) =>
 			http.post(`/reports/${reportId}/withdraw-approval`, request, key),
+		/** @returns {Promise<Schemas["RelatedReportsResponse"]>} */
 		listRelatedReports: (params) => http.get("/related-reports", params),
+		/** @returns {Promise<Schemas["ArchiveResponse"]>} */
 		searchArchive: (params) => http.get("/archive", params),
 	};
 }

@@ -1,0 +1,43 @@
+import { computeDistanceMetres, sortByDistance } from "./geo";
+import { isReportOpen } from "./statuses";
+
+export const NEARBY_RADIUS_METRES = 50;
+
+const PLACEHOLDER_KEY_PATTERN =
+	/^(X*|0+|NA|NIL|NONE|NULL|UNK|UNKNOWN|NOTKNOWN|MISSING|UNREADABLE|ILLEGIBLE|NOTVISIBLE|NOPLATES?|NOTAGS?|NOREG)$/;
+
+/** Returns the form in which plates are compared, or null when `plate` identifies no vehicle. */
+export function computePlateKey(plate) {
+	if (!plate) return null;
+	const key = plate
+		.toUpperCase()
+		.normalize("NFC")
+		.replace(/[^\p{L}\p{N}]/gu, "");
+	return PLACEHOLDER_KEY_PATTERN.test(key) ? null : key;
+}
+
+/** Returns the open reports within NEARBY_RADIUS_METRES of `position`, nearest first. */
+export function listNearbyReports(reports, position) {
+	const isNearby = (report) => computeDistanceMetres(position, report) <= NEARBY_RADIUS_METRES;
+	return sortByDistance(reports.filter(isReportOpen).filter(isNearby), position);
+}
+
+/** Sorts the other `reports` that may be about `report`'s vehicle. None is in two lists. */
+export function findRelatedReports(report, reports) {
+	const others = reports.filter(({ id }) => id !== report.id);
+	const plateKey = computePlateKey(report.sheet?.plate);
+	const plateMatches = plateKey
+		? others.filter(({ sheet }) => computePlateKey(sheet?.plate) === plateKey)
+		: [];
+	const nearby = isReportOpen(report) ? listNearbyReports(others, report) : [];
+	return {
+		samePlate: plateMatches.filter(isReportOpen),
+		nearby: nearby.filter((other) => !plateMatches.includes(other)),
+		earlierCases: plateMatches.filter((other) => !isReportOpen(other)),
+	};
+}
+
+/** Closing ends a hold, so a held report can only be linked to a main report that is also held. */
+export function canLinkDuplicate(report, mainReport) {
+	return isReportOpen(mainReport) && (!report.hold || Boolean(mainReport.hold));
+}

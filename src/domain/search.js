@@ -1,0 +1,26 @@
+// Matches `normalize_search_text` in the database, so the phone and the archive find the same cases.
+const IGNORED_CHARACTERS = /[\s.,/'\u00B7\u0300-\u036F\u2010-\u2015\u2019-]/g;
+// No query contains it, so no match spans two fields.
+const FIELD_SEPARATOR = "\u0000";
+
+const searchTextByReport = new WeakMap();
+
+/** Returns `text` in upper case, without accents and separators. */
+export function normalizeSearchText(text) {
+	return text.normalize("NFKD").toUpperCase().replace(IGNORED_CHARACTERS, "");
+}
+
+function getSearchText(report) {
+	if (!searchTextByReport.has(report)) {
+		const { referenceNumber, address, sheet } = report;
+		const fields = [referenceNumber, address, sheet?.plate, sheet?.vin, sheet?.notes];
+		searchTextByReport.set(report, normalizeSearchText(fields.join(FIELD_SEPARATOR)));
+	}
+	return searchTextByReport.get(report);
+}
+
+/** Returns the reports whose reference, address, plate, VIN or notes contain `query`. */
+export function searchReports(reports, query) {
+	const text = normalizeSearchText(query);
+	return text ? reports.filter((report) => getSearchText(report).includes(text)) : reports;
+}

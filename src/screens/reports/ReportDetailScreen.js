@@ -1,0 +1,79 @@
+import { ErrorState } from "../../components/feedback/ErrorState";
+import { SkeletonList } from "../../components/feedback/SkeletonList";
+import { Screen } from "../../components/layout/Screen";
+import { EvidenceSections } from "../../components/reports/EvidenceSections";
+import { ReportGate } from "../../components/reports/ReportGate";
+import { OutboxAlerts } from "../../components/sync/OutboxAlerts";
+import { useSession } from "../../context/SessionContext";
+import { arrangeActions, findQueuedStatusChange } from "../../domain/actions";
+import { listInspectionMedia } from "../../domain/media";
+import { useAvailableActions } from "../../hooks/useAvailableActions";
+import { useReportOutboxItems } from "../../hooks/useOutbox";
+import { useReportDownload } from "../../hooks/useReportDownload";
+import { InspectionChecklist } from "./detail/InspectionChecklist";
+import { NoticeChecklist } from "./detail/NoticeChecklist";
+import { RecentHistory } from "./detail/RecentHistory";
+import { ReportCallouts } from "./detail/ReportCallouts";
+import { ReportFooter } from "./detail/ReportFooter";
+import { ReportMenu } from "./detail/ReportMenu";
+import { ResidentReport } from "./detail/ResidentReport";
+import { SiteVisits } from "./detail/SiteVisits";
+import { SummaryCard } from "./detail/SummaryCard";
+import { RelatedReports } from "./RelatedReports";
+
+function hasEvidence(report) {
+	const { sheet, drawing, offences } = report;
+	return Boolean(sheet || drawing) || offences.length + listInspectionMedia(report).length > 0;
+}
+
+function ReportDetail({ report }) {
+	const { user } = useSession();
+	const availableActions = useAvailableActions(report);
+	const queuedChange = findQueuedStatusChange(useReportOutboxItems(report.id));
+	const { primary, secondary, menu } = arrangeActions(availableActions);
+	const footerProps = { report, primary, secondary, queuedChange };
+
+	return (
+		<Screen
+			title={`Report ${report.referenceNumber}`}
+			headerActions={<ReportMenu report={report} actionNames={menu} />}
+			footer={(primary || secondary || queuedChange) && <ReportFooter {...footerProps} />}
+		>
+			<ReportCallouts report={report} />
+			<OutboxAlerts reportId={report.id} />
+			<SummaryCard report={report} />
+			{availableActions.edit && <InspectionChecklist report={report} />}
+			{availableActions.recordNotice ? (
+				<NoticeChecklist report={report} />
+			) : (
+				<SiteVisits report={report} />
+			)}
+			{!availableActions.edit && hasEvidence(report) && <EvidenceSections report={report} />}
+			<ResidentReport report={report} />
+			{user.role !== "operator" && <RelatedReports report={report} />}
+			<RecentHistory report={report} />
+		</Screen>
+	);
+}
+
+export function ReportDetailScreen({ route }) {
+	const { reportId } = route.params;
+	const { report, error, retry } = useReportDownload(reportId);
+
+	if (!report && error?.code !== "not_found") {
+		return (
+			<Screen title="Report">
+				{error ? (
+					<ErrorState error={error} title="Couldn't load this report" onRetry={retry} />
+				) : (
+					<SkeletonList />
+				)}
+			</Screen>
+		);
+	}
+	return (
+		<ReportGate reportId={reportId} title="Report">
+			{(currentReport) => <ReportDetail key={reportId} report={currentReport} />}
+		</ReportGate>
+	);
+}

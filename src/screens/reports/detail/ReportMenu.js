@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { ActivityIndicator } from "react-native-paper";
+
+import { ActionMenu } from "../../../components/feedback/ActionMenu";
+import { useShareCaseFile } from "../../../hooks/useCaseFile";
+import { useIsOnline } from "../../../hooks/useSyncStatus";
+
+export function ReportMenu({ report, actionNames }) {
+	const navigation = useNavigation();
+	const isOnline = useIsOnline();
+	const shareCaseFile = useShareCaseFile();
+	const linkTo = (routeName) => () => navigation.navigate(routeName, { reportId: report.id });
+
+	const actions = {
+		correctPosition: {
+			label: "Correct position",
+			icon: "location-outline",
+			onPress: linkTo("CorrectPosition"),
+		},
+		hold: {
+			label: "Put on hold",
+			icon: "pause-circle-outline",
+			tone: "warning",
+			onPress: linkTo("HoldReport"),
+		},
+		withdrawApproval: {
+			label: "Withdraw approval",
+			icon: "arrow-undo-outline",
+			tone: "error",
+			onPress: linkTo("WithdrawApproval"),
+		},
+		history: { label: "History", icon: "time-outline", onPress: linkTo("History") },
+		shareCaseFile: {
+			label: "Share case file",
+			icon: "share-outline",
+			disabledReason: isOnline ? undefined : "Needs a connection",
+			onPress: () => shareCaseFile.run(report),
+		},
+	};
+
+	return (
+		<>
+			{shareCaseFile.isRunning && <ActivityIndicator aria-label="Preparing the case file" />}
+			<ActionMenu
+				title={`Report ${report.referenceNumber}`}
+				actions={actionNames.map((name) => actions[name])}
+			/>
+		</>
+	);
+}

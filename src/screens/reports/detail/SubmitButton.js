@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { ModalSheet } from "../../../components/feedback/ModalSheet";
+import { useAdapters } from "../../../context/ServicesContext";
+import { listMissingFields } from "../../../domain/submission";
+import { useEnqueue } from "../../../hooks/useOutbox";
+import { useReportDrafts } from "../../../hooks/useReportDrafts";
+import { formatMissingFields } from "../../../messages/reports";
+import { showErrorToast } from "../../../utils/toasts";
+
+const DRAFT_FORMS = {
+	sheet: { routeName: "VehicleSheet", name: "the vehicle sheet" },
+	offence: { routeName: "Offence", name: "an offence" },
+	drawing: { routeName: "Drawing", name: "the damage drawing" },
+};
+
+/** Stays enabled on an incomplete report, and then leads to what is missing. */
+export function SubmitButton({ report, style }) {
+	const navigation = useNavigation();
+	const { haptics } = useAdapters();
+	const drafts = useReportDrafts(report.id).filter(({ type }) => type in DRAFT_FORMS);
+	const enqueue = useEnqueue();
+	const [isAskingAboutDrafts, setIsAskingAboutDrafts] = useState(false);
+	const reportId = report.id;
+
+	function showMissingFields(fields) {
+		haptics.notifyError();
+		showErrorToast(`To submit, add ${formatMissingFields(fields)}.`);
+		if (fields[0] === "offences") navigation.navigate("Offence", { reportId });
+		else navigation.navigate("VehicleSheet", { reportId, highlightsMissing: true });
+	}
+
+	function queueSubmission() {
+		setIsAskingAboutDrafts(false);
+		enqueue.run({ type: "submit", reportId });
+	}
+
+	function openDraft({ type, recordId }) {
+		setIsAskingAboutDrafts(false);
+		const offenceId = report.offences.find(({ id }) => id === recordId)?.id;
+		navigation.navigate(DRAFT_FORMS[type].routeName, { reportId, offenceId });
+	}
+
+	function submitReport() {
+		const missingFields = listMissingFields(report);
+		if (missingFields.length > 0) showMissingFields(missingFields);
+		else if (drafts.length > 0) setIsAskingAboutDrafts(true);
+		else queueSubmission();
+	}
+
+	const formNames = [...new Set(drafts.map(({ type }) => DRAFT_FORMS[type].name))].join(" and ");
+	return (
+		<>
+			<Button
+				label="Submit for approval"
+				isLoading={enqueue.isRunning}
+				onPress={submitReport}
+				style={style}
+			/>
+			{isAskingAboutDrafts && drafts.length > 0 && (
+				<ModalSheet title="You have unsaved changes" onClose={() => setIsAskingAboutDrafts(false)}>
+					<AppText color="textSecondary">
+						The approver won’t see your changes to {formNames} unless you save them first.
+					</AppText>
+					<Button label="Review changes" onPress={() => openDraft(drafts[0])} />
+					<Button label="Submit without them" variant="secondary" onPress={queueSubmission} />
+				</ModalSheet>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,69 @@
+import { useForm, useWatch } from "react-hook-form";
+
+import { AppText } from "../../../components/AppText";
+import { ChoiceList } from "../../../components/forms/ChoiceList";
+import { FormField } from "../../../components/forms/FormField";
+import { Card } from "../../../components/layout/Card";
+import { ReportSummary } from "../../../components/reports/ReportSummary";
+import { ReportActionForm } from "./ReportActionForm";
+import { useActionBlocker } from "./useActionBlocker";
+
+/**
+ * Confirms an action on a named vehicle, with one of `reasonOptions` and a note. Without options
+ * the note is the reason. `renderFollowUp(reasonCode)` adds content below the reasons.
+ */
+export function ReasonForm({
+	report,
+	actionName,
+	consequence,
+	reasonOptions,
+	renderFollowUp,
+	onSubmit,
+	...frameProps
+}) {
+	const form = useForm({ defaultValues: { ...(reasonOptions && { reasonCode: null }), note: "" } });
+	const { control } = form;
+	const { reasonCode, note } = useWatch({ control });
+	const blocker = useActionBlocker(report, actionName);
+	const needsNote = (code) => !reasonOptions || code === "other";
+	const validateNote = (text, values) =>
+		!needsNote(values.reasonCode) || Boolean(text.trim()) || "Enter the reason";
+	const optionalNoteLabel = needsNote(reasonCode) ? "Note" : "Note (optional)";
+
+	return (
+		<ReportActionForm
+			form={form}
+			blocker={blocker}
+			hasUnsavedInput={Boolean(note.trim())}
+			onSubmit={(values) => onSubmit({ ...values, note: values.note.trim() })}
+			{...frameProps}
+		>
+			<Card>
+				<ReportSummary report={report} />
+				<AppText variant="secondary" color="textSecondary">
+					{consequence}
+				</AppText>
+			</Card>
+			<Card>
+				{reasonOptions && (
+					<FormField
+						as={ChoiceList}
+						control={control}
+						name="reasonCode"
+						label="Reason"
+						options={reasonOptions}
+						rules={{ required: "Choose a reason", deps: "note" }}
+					/>
+				)}
+				{renderFollowUp?.(reasonCode)}
+				<FormField
+					control={control}
+					name="note"
+					label={reasonOptions ? optionalNoteLabel : "Reason"}
+					multiline
+					rules={{ validate: validateNote }}
+				/>
+			</Card>
+		</ReportActionForm>
+	);
+}

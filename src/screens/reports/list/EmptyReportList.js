@@ -1,0 +1,40 @@
+import { Button } from "../../../components/Button";
+import { EmptyState } from "../../../components/feedback/EmptyState";
+import { useSession } from "../../../context/SessionContext";
+import { FILTER_OPTIONS } from "../../../messages/reports";
+
+const EMPTY_AREA_MESSAGES = {
+	agent: "Residents' reports appear here as they arrive. Tap + to add a vehicle that you found.",
+	approver: "Reports from residents and agents appear here as they arrive.",
+	operator: "Vehicles appear here once they are approved for collection.",
+	admin: "Invite your team and connect the public feed under Admin.",
+};
+
+/** Says why the list has no rows. */
+export function EmptyReportList({ criteria: { query, filter }, onClearCriteria }) {
+	const { user } = useSession();
+	if (!query.trim() && filter === "all") {
+		return (
+			<EmptyState
+				icon="car-outline"
+				title="No reports in your area"
+				message={EMPTY_AREA_MESSAGES[user.role]}
+			/>
+		);
+	}
+	const scope = filter === "all" ? "" : ` under ${FILTER_OPTIONS[filter].label}`;
+	return (
+		<EmptyState
+			icon={query.trim() ? "search" : "filter"}
+			tone="neutral"
+			title="No matching reports"
+			message={
+				query.trim()
+					? `Nothing${scope} has “${query.trim()}” in its plate, street, reference, VIN or notes.`
+					: `There is nothing${scope} at the moment.`
+			}
+		>
+			<Button label="Show all reports" variant="secondary" onPress={onClearCriteria} />
+		</EmptyState>
+	);
+}

@@ -1,0 +1,68 @@
+import { useState } from "react";
+
+import { Button } from "../../../components/Button";
+import { Callout } from "../../../components/feedback/Callout";
+import { ModalSheet } from "../../../components/feedback/ModalSheet";
+import { ChoiceList } from "../../../components/forms/ChoiceList";
+import { IconButton } from "../../../components/IconButton";
+import { useAdapters } from "../../../context/ServicesContext";
+import { useLocateAction } from "../../../hooks/useLocateAction";
+import { SORT_OPTIONS } from "../../../messages/reports";
+
+function SortSheet({ order, onSelect, onClose }) {
+	const { linking } = useAdapters();
+	const [failureMessage, setFailureMessage] = useState(null);
+	const { locate, isLocating, isDenied } = useLocateAction(
+		(origin) => onSelect({ order: "nearest", origin }),
+		setFailureMessage,
+	);
+
+	return (
+		<ModalSheet title="Sort reports" onClose={onClose}>
+			<ChoiceList
+				options={SORT_OPTIONS}
+				value={isLocating ? "nearest" : order}
+				hint={isLocating ? "Finding your position…" : undefined}
+				error={isLocating ? undefined : failureMessage}
+				onChange={(value) => (value === "nearest" ? locate() : onSelect({ order: value }))}
+			/>
+			{isDenied && (
+				<Callout
+					tone="warning"
+					title="Location is off"
+					message="Sorting by distance needs it. The map shows what is near you without it."
+				>
+					<Button
+						label="Open settings"
+						variant="secondary"
+						isCompact
+						onPress={() => linking.openSettings()}
+					/>
+				</Callout>
+			)}
+		</ModalSheet>
+	);
+}
+
+export function SortButton({ sort, onChange }) {
+	const [isOpen, setIsOpen] = useState(false);
+
+	function selectSort(selectedSort) {
+		setIsOpen(false);
+		onChange(selectedSort);
+	}
+
+	return (
+		<>
+			<IconButton
+				icon="swap-vertical"
+				label={`Sort: ${SORT_OPTIONS[sort.order].label}`}
+				color={sort.order === "newest" ? "textSecondary" : "accent"}
+				onPress={() => setIsOpen(true)}
+			/>
+			{isOpen && (
+				<SortSheet order={sort.order} onSelect={selectSort} onClose={() => setIsOpen(false)} />
+			)}
+		</>
+	);
+}
