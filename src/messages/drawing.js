@@ -1,6 +1,8 @@
 import { damageColors } from "../theme/drawing";
 import { formatCount } from "./format";
 
+export const DRAWING_TITLE = "Damage drawing";
+
 export const DAMAGE_OPTIONS = {
 	broken: { label: "Broken", color: damageColors.broken },
 	scratch: { label: "Scratch", color: damageColors.scratch },

@@ -1,1 +1,3 @@
-export const DRAWING_ROUTES = {};
+import { DrawingScreen } from "./DrawingScreen";
+
+export const DRAWING_ROUTES = { Drawing: DrawingScreen };

@@ -1,0 +1,19 @@
+import { OutboxItemActions } from "../../components/sync/OutboxItemActions";
+import { useSendProgress } from "../../hooks/useOutbox";
+import { useIsOnline } from "../../hooks/useSyncStatus";
+import { describeItemState } from "../../messages/syncStatus";
+import { EntryRow } from "./EntryRow";
+
+export function OutboxItemRow({ item, report, isBlocked }) {
+	const progress = useSendProgress(item.id);
+	const isOnline = useIsOnline();
+	const isSending = progress !== undefined;
+	return (
+		<EntryRow
+			entry={item}
+			status={describeItemState(item, { report, progress, isBlocked, isOnline })}
+			needsAttention={item.state !== "pending"}
+			actions={!isSending && <OutboxItemActions item={item} report={report} />}
+		/>
+	);
+}
