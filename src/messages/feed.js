@@ -1,0 +1,68 @@
+export const FEED_PROTOCOL_OPTIONS = {
+	fixmystreet: {
+		label: "FixMyStreet",
+		icon: "megaphone-outline",
+		description: "Sends reports here and shows their progress",
+	},
+	markaspot: {
+		label: "Mark-a-Spot",
+		icon: "location-outline",
+		description: "Kerbline fetches reports and sends their progress",
+	},
+	georeport: {
+		label: "Other Open311 system",
+		icon: "globe-outline",
+		description: "Kerbline fetches reports through GeoReport v2",
+	},
+};
+
+export const FEED_HEALTH_OPTIONS = {
+	unconfigured: { label: "Not set up", icon: "remove-circle-outline", tone: "neutral" },
+	waiting: { label: "Waiting for first contact", icon: "time-outline", tone: "warning" },
+	working: { label: "Working", icon: "checkmark-circle", tone: "success" },
+	failing: { label: "Needs attention", icon: "alert-circle", tone: "error" },
+};
+
+export const GEOREPORT_NOTE =
+	"GeoReport can't take status updates, so residents won't see their report's progress.";
+
+export const FEED_FAILURE_MESSAGES = {
+	host_not_allowed:
+		"The feed or one of its photos is on a site that your server may not contact. Ask whoever runs the server to allow it.",
+	unreachable: "The public system can't be reached. Check its web address.",
+	timeout: "The public system took too long to answer.",
+	key_refused: "A key or the jurisdiction was refused. Check that both systems have the same one.",
+	rate_limited: "The public system asked Kerbline to slow down. It will try again shortly.",
+	http_error: "The public system answered with an error.",
+	invalid_response: "The answer wasn't an Open311 feed. Check the web address.",
+	incomplete_read: "The feed is too long to read in full. Enter service codes to narrow it.",
+	update_refused: "The public system refused a status update. It may have deleted that report.",
+	photo_unusable: "A resident's photo couldn't be read.",
+};
+
+export const FEED_FIELD_ERROR_MESSAGES = {
+	invalid_url: "Enter a full web address, with nothing after a ? or #",
+	https_required: "The address must start with https://",
+	host_not_allowed: "Your server may not contact this site. Ask whoever runs it to allow the site",
+	too_long: "Enter at most 50 codes",
+};
+
+export const SKIPPED_ROW_REASONS = {
+	outside_area: "Outside your area",
+	missing_position: "No position",
+	missing_id: "No reference",
+	malformed: "Unreadable",
+};
+
+/** Returns the `{tone, title, message}` of a connection test's result. */
+export function describeConnectionTest({ outcome, error }) {
+	if (outcome === "connected") return { tone: "success", title: "The connection works" };
+	if (outcome === "failed") {
+		return { tone: "error", title: "The test failed", message: FEED_FAILURE_MESSAGES[error.code] };
+	}
+	return {
+		tone: "warning",
+		title: "FixMyStreet hasn't made contact yet",
+		message: "Enter the endpoint and the key in FixMyStreet, then test again.",
+	};
+}

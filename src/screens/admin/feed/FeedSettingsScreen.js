@@ -1,0 +1,56 @@
+import { useForm, useWatch } from "react-hook-form";
+
+import { OnlineButton } from "../../../components/feedback/OnlineButton";
+import { ChoiceList } from "../../../components/forms/ChoiceList";
+import { DiscardGuard } from "../../../components/forms/DiscardGuard";
+import { FormField } from "../../../components/forms/FormField";
+import { Card } from "../../../components/layout/Card";
+import { Screen } from "../../../components/layout/Screen";
+import { createFeedFormValues, createFeedRequest } from "../../../domain/feed";
+import { useSaveFeed } from "../../../hooks/useFeed";
+import { FEED_FIELD_ERROR_MESSAGES, FEED_PROTOCOL_OPTIONS } from "../../../messages/feed";
+import { showSaveError } from "../showSaveError";
+import { FixMyStreetFields, PolledFeedFields } from "./ProtocolFields";
+
+/** A stored key is refused as "required" when it would go to another site. */
+function getFieldErrorMessages(feed, error) {
+	const isStoredByField = { publicFeedKey: feed.hasPublicFeedKey, pushApiKey: feed.hasPushApiKey };
+	if (!isStoredByField[error?.fieldErrors?.[0]?.field]) return FEED_FIELD_ERROR_MESSAGES;
+	return { ...FEED_FIELD_ERROR_MESSAGES, required: "Enter the key for the new system or address" };
+}
+
+export function FeedSettingsScreen({ navigation, route }) {
+	const { feed } = route.params;
+	const form = useForm({ defaultValues: createFeedFormValues(feed) });
+	const { isDirty, isSubmitting } = form.formState;
+	const protocol = useWatch({ control: form.control, name: "protocol" });
+	const saveFeed = useSaveFeed();
+	const ProtocolFields = protocol === "fixmystreet" ? FixMyStreetFields : PolledFeedFields;
+
+	const submit = form.handleSubmit(async (values) => {
+		const { isSuccess, error } = await saveFeed.run(createFeedRequest(values));
+		if (isSuccess) navigation.goBack();
+		else showSaveError(form, error, getFieldErrorMessages(feed, error));
+	});
+
+	return (
+		<Screen
+			title="Feed settings"
+			offlineMessage="Offline"
+			footer={<OnlineButton label="Save settings" isLoading={isSubmitting} onPress={submit} />}
+		>
+			<Card>
+				<FormField
+					as={ChoiceList}
+					control={form.control}
+					name="protocol"
+					label="Public reporting system"
+					options={FEED_PROTOCOL_OPTIONS}
+					rules={{ onChange: () => form.clearErrors() }}
+				/>
+			</Card>
+			<ProtocolFields form={form} feed={feed} protocol={protocol} />
+			<DiscardGuard isActive={isDirty && !isSubmitting} />
+		</Screen>
+	);
+}
