@@ -27,6 +27,8 @@ export const OPERATION_FIELD_ERROR_MESSAGES = {
 	has_outcome: "A stop that has an outcome can't be removed",
 };
 
+export const CREW_OFFLINE_MESSAGE = "Offline. New holds can't reach this phone.";
+
 export const UNAVAILABLE_VEHICLE_LABEL = "Report no longer available";
 
 export function formatOperationDate(date) {

@@ -4,8 +4,8 @@ import { pressLabel, waitForReport } from "../support/operationSteps";
 import { fillField, pressButton, renderSignedInApp } from "../support/renderApp";
 import { createTestArea } from "../support/testArea";
 
-const APPROVE_LABEL = "Approve collection of KX09-RTV";
-const REJECT_LABEL = "Send back KX09-RTV";
+const APPROVE_LABEL = "Approve KX09-RTV";
+const REJECT_LABEL = "Reject KX09-RTV";
 
 let area;
 
@@ -26,8 +26,11 @@ async function openOnlyCase(user) {
 	return device;
 }
 
-async function placeNotice(report) {
-	const photo = await area.uploadPhoto(report, { purpose: "notice" });
+function uploadNoticePhoto(report) {
+	return area.uploadPhoto(report, { purpose: "notice" });
+}
+
+async function placeNotice(report, photo) {
 	const notice = { photoId: photo.id, placedAt: new Date().toISOString() };
 	await area.agent.post(`/reports/${report.id}/notice`, notice);
 }
@@ -72,7 +75,7 @@ test("check 8: Reject with a reason sends the report back to inspected", async (
 
 test("approving during a running notice needs an explicit confirmation", async () => {
 	const report = await area.createReport({ status: "submitted" });
-	await placeNotice(report);
+	await placeNotice(report, await uploadNoticePhoto(report));
 	await openOnlyCase();
 	await pressButton("Approve");
 
@@ -86,11 +89,12 @@ test("approving during a running notice needs an explicit confirmation", async (
 
 test("a report that changes while it is open needs a fresh look, and the note is kept", async () => {
 	const report = await area.createReport({ status: "submitted" });
+	const photo = await uploadNoticePhoto(report);
 	await openOnlyCase();
 	await pressButton("Approve");
 	await fillField("Decision note (optional)", "Owner not traced");
 
-	await placeNotice(report);
+	await placeNotice(report, photo);
 
 	await screen.findByText("This report has changed");
 	expect(screen.queryByLabelText(APPROVE_LABEL)).toBeNull();

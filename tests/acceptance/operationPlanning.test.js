@@ -59,6 +59,16 @@ test("an operation without a vehicle is refused under the field", async () => {
 	expect(await screen.findByText("Choose at least one vehicle")).toBeOnTheScreen();
 });
 
+test("leaving a form with input asks first", async () => {
+	const { area } = await createAreaWithVehicles(0);
+	await openNewForm(area);
+
+	await pressButton("Back");
+	await pressButton("Keep editing");
+
+	expect(screen.getByLabelText("Truck")).toHaveDisplayValue("Flatbed 4");
+});
+
 test("a window may cross midnight", async () => {
 	const { getOperation } = await openNewOperation(1);
 	await pressButton("Edit operation");

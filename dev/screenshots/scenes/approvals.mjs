@@ -45,7 +45,7 @@ export const scenes = [
 		async prepare(page) {
 			await openFirstCase(page);
 			await pressButton(page, /^Reject$/);
-			await pressButton(page, /^Send back/);
+			await pressButton(page, /^Reject ./);
 		},
 	},
 	{

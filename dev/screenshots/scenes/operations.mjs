@@ -53,7 +53,7 @@ async function holdFirstStop(page, { area, reports }) {
 
 export const scenes = [
 	createDemoScene("list", openList, true),
-	createDemoScene("detail", openOperation, true),
+	createDemoScene("detail", (page) => openOperation(page), true),
 	createDemoScene("detail-stops", async (page) => {
 		await openOperation(page, /Planned/);
 		await page.getByRole("button", { name: "Cancel operation" }).scrollIntoViewIfNeeded();

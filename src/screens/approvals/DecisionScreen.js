@@ -5,7 +5,8 @@ import { useForm } from "react-hook-form";
 import { Button } from "../../components/Button";
 import { Callout } from "../../components/feedback/Callout";
 import { OnlineButton } from "../../components/feedback/OnlineButton";
-import { DiscardSheet } from "../../components/forms/DiscardSheet";
+import { DiscardGuard } from "../../components/forms/DiscardGuard";
+import { IconButton } from "../../components/IconButton";
 import { Card } from "../../components/layout/Card";
 import { Screen } from "../../components/layout/Screen";
 import { EvidenceSections } from "../../components/reports/EvidenceSections";
@@ -14,17 +15,19 @@ import { useSession } from "../../context/SessionContext";
 import { findDecisionBlocker } from "../../domain/approvals";
 import { getNoticeState } from "../../domain/notice";
 import { useDecideReport } from "../../hooks/useDecideReport";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import { DECISION_BLOCKER_MESSAGES } from "../../messages/approvals";
+import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
+import { DECISION_BLOCKER_MESSAGES, DECISION_OPTIONS } from "../../messages/approvals";
 import { getErrorMessage } from "../../messages/errors";
 import { STATUS_OPTIONS } from "../../messages/options";
+import { HoldCallout } from "../reports/detail/ReportCallouts";
+import { SiteVisits } from "../reports/detail/SiteVisits";
 import { CaseHeading } from "./CaseHeading";
 import { DecisionButtons } from "./DecisionButtons";
 import { DecisionFields } from "./DecisionFields";
 
-const DECISION_TEXTS = {
-	approved: { verb: "Approve collection of", successMessage: "Approved for collection" },
-	rejected: { verb: "Send back", successMessage: "Sent back to the agent" },
+const SUCCESS_MESSAGES = {
+	approved: "Approved for collection",
+	rejected: "Sent back to the agent",
 };
 
 /** Returns `{title, message}` when the evidence on screen is out of date, or null. */
@@ -47,13 +50,11 @@ function DecisionForm({ report, decision }) {
 	const { user } = useSession();
 	// The evidence on screen, and so the version that is sent, changes only when the user asks.
 	const [shownReport, setShownReport] = useState(report);
-	const [isDecided, setIsDecided] = useState(false);
+	const { isSaved, markSaved } = useLeaveAfterSave();
 	const form = useForm({ defaultValues: { note: "", confirmRunningNotice: false } });
-	const texts = DECISION_TEXTS[decision];
-	const decide = useDecideReport(report.id, { successMessage: texts?.successMessage });
+	const decide = useDecideReport(report.id, { successMessage: SUCCESS_MESSAGES[decision] });
 	const isSubmitted = report.status === "submitted";
-	const guard = useLeaveGuard(form.formState.isDirty && isSubmitted);
-	const isBusy = decide.isRunning || isDecided;
+	const isBusy = decide.isRunning || isSaved;
 	const change = isBusy ? null : describeChange(report, shownReport);
 	// The server's clock has the last word on whether the notice has ended.
 	const isNoticeRunning =
@@ -61,10 +62,7 @@ function DecisionForm({ report, decision }) {
 
 	const submit = form.handleSubmit(async (values) => {
 		const { isSuccess } = await decide.run({ ...values, decision, version: shownReport.version });
-		if (!isSuccess) return;
-		setIsDecided(true);
-		guard.allowLeaving();
-		navigation.goBack();
+		if (isSuccess) markSaved();
 	});
 
 	function showLatestReport() {
@@ -99,7 +97,7 @@ function DecisionForm({ report, decision }) {
 				{blocker && <Callout tone="warning" message={DECISION_BLOCKER_MESSAGES[blocker]} />}
 				{hasError && !blocker && <Callout tone="error" message={getErrorMessage(decide.error)} />}
 				<OnlineButton
-					label={`${texts.verb} ${shownReport.sheet?.plate ?? "this vehicle"}`}
+					label={`${DECISION_OPTIONS[decision].label} ${shownReport.sheet?.plate ?? "this vehicle"}`}
 					variant={decision === "approved" ? "primary" : "destructive"}
 					isDisabled={Boolean(blocker)}
 					isLoading={isBusy}
@@ -115,10 +113,9 @@ function DecisionForm({ report, decision }) {
 			key={`${shownReport.version}:${Boolean(decision)}`}
 			title={`Review ${report.referenceNumber}`}
 			headerActions={
-				<Button
+				<IconButton
+					icon="document-text-outline"
 					label="Full report"
-					variant="text"
-					isCompact
 					onPress={() =>
 						navigation.navigate("ReportDetail", { reportId: report.id }, { pop: true })
 					}
@@ -130,6 +127,7 @@ function DecisionForm({ report, decision }) {
 			<Card>
 				<CaseHeading report={shownReport} />
 			</Card>
+			{shownReport.hold && <HoldCallout hold={shownReport.hold} />}
 			{decision && (
 				<DecisionFields
 					control={form.control}
@@ -138,8 +136,9 @@ function DecisionForm({ report, decision }) {
 					onDecisionChange={changeDecision}
 				/>
 			)}
+			<SiteVisits report={shownReport} />
 			<EvidenceSections report={shownReport} />
-			<DiscardSheet guard={guard} />
+			<DiscardGuard isActive={form.formState.isDirty && isSubmitted && !isSaved} />
 		</Screen>
 	);
 }

@@ -2,12 +2,14 @@ import { StyleSheet } from "react-native";
 
 import { Row } from "../../components/layout/Row";
 import { MediaImage } from "../../components/reports/MediaImage";
+import { useAppearance } from "../../context/AppearanceContext";
 import { findMedia, listPhotos } from "../../domain/media";
 
 const MAX_TILE_COUNT = 3;
 
 /** The first photos of an inspection, and its damage drawing. */
 export function EvidenceStrip({ report }) {
+	const { colors } = useAppearance();
 	const drawing = report.drawing && findMedia(report, report.drawing.imageId);
 	const photos = listPhotos(report, "inspection").slice(0, MAX_TILE_COUNT - (drawing ? 1 : 0));
 	const tiles = drawing ? [...photos, drawing] : photos;
@@ -18,7 +20,7 @@ export function EvidenceStrip({ report }) {
 					key={media.id}
 					media={media}
 					variant={tiles.length === 1 ? "full" : "thumbnail"}
-					style={index === 0 ? styles.firstTile : styles.tile}
+					style={[styles.tile, index === 0 && styles.firstTile, { borderColor: colors.outline }]}
 				/>
 			))}
 		</Row>
@@ -26,7 +28,7 @@ export function EvidenceStrip({ report }) {
 }
 
 const styles = StyleSheet.create({
-	strip: { height: 104, alignItems: "stretch", gap: 6 },
+	strip: { height: 116, alignItems: "stretch", gap: 6 },
+	tile: { flex: 1, borderWidth: 1 },
 	firstTile: { flex: 2 },
-	tile: { flex: 1 },
 });

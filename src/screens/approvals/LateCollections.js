@@ -4,16 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { ListCard } from "../../components/layout/ListCard";
 import { ListRow } from "../../components/layout/ListRow";
 import { Section } from "../../components/layout/Section";
-import { formatDateTime, joinParts } from "../../messages/format";
-import { identifyVehicle } from "../../messages/vehicle";
+import { formatDate, joinParts } from "../../messages/format";
 import { spacing } from "../../theme/metrics";
 
 function describeCollection({ collection, hold }) {
-	return joinParts(
-		hold ? "Collected while on hold" : "Collected after it left the route",
-		formatDateTime(collection.occurredAt),
-		collection.destination,
-	);
+	const event = hold ? "Collected while on hold" : "Collected after it left the route";
+	return joinParts(event, formatDate(collection.occurredAt));
 }
 
 /** Vehicles that a crew collected before learning that the stop had been withdrawn. */
@@ -29,7 +25,7 @@ export function LateCollections({ reports }) {
 							key={report.id}
 							icon="warning"
 							tone={report.hold ? "error" : "warning"}
-							title={identifyVehicle(report)}
+							title={joinParts(report.sheet?.plate, report.address)}
 							subtitle={describeCollection(report)}
 							onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}
 						/>

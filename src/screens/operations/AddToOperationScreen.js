@@ -12,6 +12,7 @@ import { ReportGate } from "../../components/reports/ReportGate";
 import { ReportSummary } from "../../components/reports/ReportSummary";
 import { isSchedulable, MAX_STOP_COUNT } from "../../domain/operations";
 import { sortBySchedule } from "../../domain/schedule";
+import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { useOperations } from "../../hooks/useOperations";
 import { useSaveOperation } from "../../hooks/useSaveOperation";
 import { formatCount, joinParts } from "../../messages/format";
@@ -43,12 +44,14 @@ function OperationChoice({ report }) {
 		successMessage: "Added to the operation",
 		errorMessages: OPERATION_ERROR_MESSAGES,
 	});
-	const isAvailable = isSchedulable(report) || save.isRunning;
+	const { isSaved, markSaved } = useLeaveAfterSave();
+	const isBusy = save.isRunning || isSaved;
+	const isAvailable = isSchedulable(report) || isBusy;
 
 	async function addReport() {
 		const { id, version, reportIds } = selectedOperation;
 		const { isSuccess } = await save.run({ id, version, reportIds: [...reportIds, report.id] });
-		if (isSuccess) navigation.goBack();
+		if (isSuccess) markSaved();
 	}
 
 	const footer = isAvailable && (
@@ -63,7 +66,7 @@ function OperationChoice({ report }) {
 				<OnlineButton
 					label="Add as last stop"
 					isDisabled={!selectedOperation}
-					isLoading={save.isRunning}
+					isLoading={isBusy}
 					onPress={addReport}
 				/>
 			)}

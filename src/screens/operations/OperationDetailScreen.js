@@ -11,7 +11,7 @@ import { OutboxAlerts } from "../../components/sync/OutboxAlerts";
 import { useEnqueue } from "../../hooks/useOutbox";
 import { useStopReorder } from "../../hooks/useStopReorder";
 import { useIsOnline } from "../../hooks/useSyncStatus";
-import { formatSchedule } from "../../messages/operations";
+import { CREW_OFFLINE_MESSAGE, formatSchedule } from "../../messages/operations";
 import { CancelOperationButton } from "./CancelOperationButton";
 import { NextStopCard } from "./NextStopCard";
 import { OperationGate } from "./OperationGate";
@@ -85,7 +85,7 @@ function OperationDetail({ operation }) {
 		<Screen
 			ref={scrollRef}
 			title={formatSchedule(operation)}
-			offlineMessage="Offline. New holds can't reach this phone."
+			offlineMessage={CREW_OFFLINE_MESSAGE}
 			headerActions={
 				!operation.isFinished && (
 					<IconButton

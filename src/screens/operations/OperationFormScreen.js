@@ -1,16 +1,16 @@
+import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useAnimatedRef } from "react-native-reanimated";
 
 import { Callout } from "../../components/feedback/Callout";
 import { OnlineButton } from "../../components/feedback/OnlineButton";
-import { DiscardSheet } from "../../components/forms/DiscardSheet";
+import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { FormField } from "../../components/forms/FormField";
 import { Screen } from "../../components/layout/Screen";
 import { buildDraftStops, isCandidate, MAX_STOP_COUNT } from "../../domain/operations";
 import { getDefaultSchedule } from "../../domain/schedule";
 import { isOperationOpen } from "../../domain/statuses";
 import { useAreaClock } from "../../hooks/useAreaClock";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { pickPlan, useOperationEditor } from "../../hooks/useOperationEditor";
 import { useReports } from "../../hooks/useReports";
 import { OPERATION_FIELD_ERROR_MESSAGES } from "../../messages/operations";
@@ -39,17 +39,20 @@ export function OperationFormScreen({ navigation, route }) {
 	});
 	const { control } = form;
 	const reportIds = useWatch({ control, name: "reportIds" });
-	const guard = useLeaveGuard(form.formState.isDirty);
-	const hasEnded = Boolean(operation) && !isOperationOpen(operation) && !isSaving;
+	const [savedId, setSavedId] = useState(null);
+	const discardGuard = <DiscardGuard isActive={form.formState.isDirty && !savedId} />;
+	const hasEnded = Boolean(operation) && !isOperationOpen(operation) && !isSaving && !savedId;
+
+	// It leaves after the render that turns the guard off.
+	useEffect(() => {
+		if (!savedId) return;
+		if (operationId) navigation.goBack();
+		else navigation.replace("OperationDetail", { operationId: savedId });
+	}, [savedId, operationId, navigation]);
 
 	function finishSave({ isSuccess, result, error }) {
-		if (!isSuccess) {
-			applyFieldErrors(form, error, OPERATION_FIELD_ERROR_MESSAGES);
-			return;
-		}
-		guard.allowLeaving();
-		if (operationId) navigation.goBack();
-		else navigation.replace("OperationDetail", { operationId: result.id });
+		if (isSuccess) setSavedId(result.id);
+		else applyFieldErrors(form, error, OPERATION_FIELD_ERROR_MESSAGES);
 	}
 
 	async function saveChoices(plan) {
@@ -61,7 +64,7 @@ export function OperationFormScreen({ navigation, route }) {
 		return (
 			<>
 				<OperationConflict conflict={conflict} isSaving={isSaving} onSave={saveChoices} />
-				<DiscardSheet guard={guard} />
+				{discardGuard}
 			</>
 		);
 	}
@@ -96,7 +99,7 @@ export function OperationFormScreen({ navigation, route }) {
 				scrollRef={scrollRef}
 				rules={{ validate: (ids) => validateStops(buildDraftStops(ids, operation, reports)) }}
 			/>
-			<DiscardSheet guard={guard} />
+			{discardGuard}
 		</Screen>
 	);
 }

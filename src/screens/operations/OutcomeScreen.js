@@ -5,13 +5,18 @@ import { useForm } from "react-hook-form";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Callout } from "../../components/feedback/Callout";
-import { DiscardSheet } from "../../components/forms/DiscardSheet";
+import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { Screen } from "../../components/layout/Screen";
 import { ReportGate } from "../../components/reports/ReportGate";
 import { findStop, isStopPending, isStopWithdrawn } from "../../domain/operations";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { useRecordOutcome } from "../../hooks/useRecordOutcome";
-import { describeWithdrawal, formatStopName, STOP_STATE_OPTIONS } from "../../messages/operations";
+import {
+	CREW_OFFLINE_MESSAGE,
+	describeWithdrawal,
+	formatStopName,
+	STOP_STATE_OPTIONS,
+} from "../../messages/operations";
 import { OperationGate } from "./OperationGate";
 import { OutcomeFields } from "./OutcomeFields";
 import { VehicleIdentity } from "./VehicleIdentity";
@@ -54,17 +59,14 @@ function OutcomeForm({ operationId, stop, report, outcome }) {
 		{ successMessage: `${name}: ${STOP_STATE_OPTIONS[outcome].label.toLowerCase()}` },
 	);
 	const [isLateCollection, setIsLateCollection] = useState(false);
-	const [isRecorded, setIsRecorded] = useState(false);
-	const hasStopChanged = !isStopPending(stop) && !record.isRunning && !isRecorded;
+	const { isSaved, markSaved } = useLeaveAfterSave();
+	const hasStopChanged = !isStopPending(stop) && !record.isRunning && !isSaved;
 	const allowsLateCollection = outcome === "collected" && stop.state !== "collected";
 	const isBlocked = hasStopChanged && !(allowsLateCollection && isLateCollection);
-	const guard = useLeaveGuard(formState.isDirty && !isBlocked);
 
 	const submit = handleSubmit(async (values) => {
-		if (!(await record.run({ outcome, ...values })).isSuccess) return;
-		setIsRecorded(true);
-		guard.allowLeaving();
-		navigation.goBack();
+		const { isSuccess } = await record.run({ outcome, ...values });
+		if (isSuccess) markSaved();
 	});
 
 	const blockedFooter = (
@@ -84,7 +86,7 @@ function OutcomeForm({ operationId, stop, report, outcome }) {
 		<Button
 			label={getConfirmLabel(report.sheet?.plate ?? "this vehicle")}
 			variant={outcome === "not_found" || isLateCollection ? "destructive" : "primary"}
-			isLoading={record.isRunning || isRecorded}
+			isLoading={record.isRunning || isSaved}
 			onPress={submit}
 		/>
 	);
@@ -92,7 +94,7 @@ function OutcomeForm({ operationId, stop, report, outcome }) {
 	return (
 		<Screen
 			title={title}
-			offlineMessage="Offline. New holds can't reach this phone."
+			offlineMessage={CREW_OFFLINE_MESSAGE}
 			footer={isBlocked ? blockedFooter : confirmButton}
 		>
 			{isBlocked ? (
@@ -106,7 +108,7 @@ function OutcomeForm({ operationId, stop, report, outcome }) {
 			)}
 			<VehicleIdentity report={report} />
 			{!isBlocked && <OutcomeFields outcome={outcome} control={control} />}
-			<DiscardSheet guard={guard} />
+			<DiscardGuard isActive={formState.isDirty && !isBlocked && !isSaved} />
 		</Screen>
 	);
 }

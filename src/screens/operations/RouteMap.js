@@ -9,7 +9,7 @@ import { STOP_STATE_OPTIONS } from "../../messages/operations";
 import { spacing } from "../../theme/metrics";
 
 // Leaves room for the pins at the edges, and for the card that overlaps the map.
-const REGION_SCALE = 1.8;
+const REGION_SCALE = 2;
 const CARD_OVERLAP = 20;
 
 function getPinLook({ state, number }, isNext, colors) {
@@ -54,7 +54,7 @@ export function RouteMap({ stops, nextStop }) {
 
 const styles = StyleSheet.create({
 	frame: {
-		height: 190,
+		height: 200,
 		marginHorizontal: -spacing.lg,
 		marginTop: -spacing.lg,
 		marginBottom: -(CARD_OVERLAP + spacing.md),

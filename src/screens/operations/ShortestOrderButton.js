@@ -39,6 +39,11 @@ export function ShortestOrderButton({ stops, onReorder }) {
 	if (reports.length < 2) return null;
 	return (
 		<>
+			{isEqual(result?.reportIds, listIds(reports)) && (
+				<AppText role="alert" variant="secondaryStrong" color="success" isCentered>
+					{result.message}
+				</AppText>
+			)}
 			<Button
 				label="Shortest order"
 				icon="flash"
@@ -47,11 +52,6 @@ export function ShortestOrderButton({ stops, onReorder }) {
 				isLoading={location.isLocating}
 				onPress={location.locate}
 			/>
-			{isEqual(result?.reportIds, listIds(reports)) && (
-				<AppText role="alert" variant="secondaryStrong" color="success" isCentered>
-					{result.message}
-				</AppText>
-			)}
 			{location.isDenied && (
 				<LocationDeniedSheet
 					alternative="You can still drag the stops into order."

@@ -12,16 +12,18 @@ import { StackHeader } from "../../components/layout/StackHeader";
 import { HazardBadges } from "../../components/reports/HazardBadges";
 import { ReportSummary } from "../../components/reports/ReportSummary";
 import { SegmentedControl } from "../../components/SegmentedControl";
+import { useAppearance } from "../../context/AppearanceContext";
 import { useAdapters } from "../../context/ServicesContext";
 import { MAX_STOP_COUNT } from "../../domain/operations";
 import { identifyVehicle } from "../../messages/vehicle";
-import { spacing } from "../../theme/metrics";
+import { radii, spacing } from "../../theme/metrics";
 import { VehiclePickerMap } from "./VehiclePickerMap";
 
 const TITLE = "Choose vehicles";
 const VIEW_OPTIONS = { list: { label: "List", icon: "list" }, map: { label: "Map", icon: "map" } };
 
 function VehicleOption({ report, isSelected, onToggle }) {
+	const { colors } = useAppearance();
 	const icon = isSelected ? "checkmark-circle" : "ellipse-outline";
 	return (
 		<SelectionCard
@@ -29,7 +31,7 @@ function VehicleOption({ report, isSelected, onToggle }) {
 			label={identifyVehicle(report)}
 			isSelected={isSelected}
 			onPress={() => onToggle(report.id)}
-			style={styles.option}
+			style={[styles.option, { backgroundColor: colors.card }]}
 		>
 			<ReportSummary
 				report={report}
@@ -123,5 +125,5 @@ export function VehiclePicker({ reports, selectedIds, onChange, onClose }) {
 
 const styles = StyleSheet.create({
 	list: { padding: spacing.lg },
-	option: { gap: spacing.sm, marginBottom: spacing.sm },
+	option: { gap: spacing.sm, marginBottom: spacing.md, borderRadius: radii.card },
 });
