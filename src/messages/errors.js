@@ -5,6 +5,7 @@ const ERROR_MESSAGES = {
 	storage_full: "The server has no room for more files. Tell your administrator.",
 	unauthenticated: "Your session has ended. Sign in again.",
 	account_deactivated: "Your account has been deactivated. Ask your administrator.",
+	deletion_requested: "Your account is due to be deleted, so it can't create an area.",
 	forbidden: "Your role doesn't allow this.",
 	not_found: "This is no longer available to you.",
 	version_conflict: "Updated by someone else. Check the latest details and try again.",

@@ -1,11 +1,13 @@
-import { NavigationContainer } from "@react-navigation/native";
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, useState } from "react";
 
 import { useAppearance } from "../context/AppearanceContext";
 import { useSession } from "../context/SessionContext";
+import { useAccountLink } from "../hooks/useAccountLink";
 import { ADMIN_ROUTES, AREA_SETUP_ROUTES } from "../screens/admin/routes";
 import { APPROVAL_ROUTES } from "../screens/approvals/routes";
-import { SIGNED_OUT_ROUTES, UNASSIGNED_ROUTES } from "../screens/auth/routes";
+import { PUBLIC_ROUTES, SIGNED_OUT_ROUTES, UNASSIGNED_ROUTES } from "../screens/auth/routes";
 import { DRAWING_ROUTES } from "../screens/drawing/routes";
 import { INSIGHT_ROUTES } from "../screens/insights/routes";
 import { INSPECTION_ROUTES } from "../screens/inspection/routes";
@@ -35,6 +37,8 @@ const EXTRA_ROUTES_BY_ROLE = {
 	admin: ADMIN_ROUTES,
 };
 
+const ROUTE_NAMES_BY_LINK_KIND = { invite: "AcceptInvite", "reset-password": "ResetPassword" };
+
 /** Returns screen components by route name. The first one is the initial route. */
 function getRoutes(user) {
 	if (!user) return SIGNED_OUT_ROUTES;
@@ -45,13 +49,25 @@ function getRoutes(user) {
 export function RootStack() {
 	const { user } = useSession();
 	const { colors, isDark } = useAppearance();
+	const navigationRef = useNavigationContainerRef();
+	const [isReady, setIsReady] = useState(false);
+	const { link, clearLink } = useAccountLink();
+
+	useEffect(() => {
+		if (!isReady || !link) return;
+		clearLink();
+		navigationRef.navigate(ROUTE_NAMES_BY_LINK_KIND[link.kind], { code: link.code });
+	}, [isReady, link, clearLink, navigationRef]);
+
 	return (
 		<NavigationContainer
+			ref={navigationRef}
+			onReady={() => setIsReady(true)}
 			theme={createNavigationTheme(colors, isDark)}
 			documentTitle={{ enabled: false }}
 		>
 			<Stack.Navigator screenOptions={{ headerShown: false }}>
-				{Object.entries(getRoutes(user)).map(([name, component]) => (
+				{Object.entries({ ...getRoutes(user), ...PUBLIC_ROUTES }).map(([name, component]) => (
 					<Stack.Screen key={name} name={name} component={component} />
 				))}
 			</Stack.Navigator>
