@@ -24,7 +24,11 @@ from kerbline.reports import boundary_changes
 router = APIRouter(prefix="/area", tags=["areas"])
 
 
-@router.post("", status_code=201, responses=describe_errors(service.AreaExistsError))
+@router.post(
+    "",
+    status_code=201,
+    responses=describe_errors(service.AreaExistsError, service.DeletionRequestedError),
+)
 async def create_area(
     body: AreaCreateRequest, user: CurrentUser, session: DatabaseSession
 ) -> AreaResponse:

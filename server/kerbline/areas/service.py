@@ -26,6 +26,11 @@ class AreaExistsError(ApiError):
     code = "area_exists"
 
 
+class DeletionRequestedError(ApiError):
+    status_code = 409
+    code = "deletion_requested"
+
+
 def check_admin(user: User) -> None:
     """For routes that an admin calls before having an area."""
     if user.role != Role.ADMIN:
@@ -63,6 +68,9 @@ async def create_and_join_area(
     check_admin(user)
     if user.area_id is not None:
         raise AreaExistsError(f"user {user.id} already belongs to area {user.area_id}")
+    if user.deletion_requested:
+        # The area's only admin could not be deleted by the deadline.
+        raise DeletionRequestedError(f"user {user.id} has requested deletion")
     area = await create_area(
         session,
         name=request.name,

@@ -1,4 +1,3 @@
-import logging
 from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
@@ -16,16 +15,9 @@ from kerbline.core.resources import Resources
 from kerbline.mail.models import OutgoingMail
 from kerbline.privacy.models import COMPLETION_DELAY, DeletionRequest, DeletionStatus
 from kerbline.users.models import User
-from kerbline.users.service import (
-    LastAdminError,
-    check_active_admin,
-    check_not_last_admin,
-    lock_user,
-)
+from kerbline.users.service import check_active_admin, check_not_last_admin, lock_user
 
 ANONYMISED_DISPLAY_NAME = "Deleted user"
-
-logger = logging.getLogger(__name__)
 
 
 async def lock_area_and_user(session: AsyncSession, user: User) -> None:
@@ -106,11 +98,7 @@ async def complete_due_requests(resources: Resources) -> None:
             )
         )
     for request_id in due_ids:
-        try:
-            async with resources.create_session.begin() as session:
-                request = await session.get_one(DeletionRequest, request_id)
-                await lock_area_and_user(session, request.user)
-                await complete_request(session, request)
-        except LastAdminError:
-            # The user created an area after asking for the deletion.
-            logger.error("Deletion request %s waits for its area to get another admin", request_id)
+        async with resources.create_session.begin() as session:
+            request = await session.get_one(DeletionRequest, request_id)
+            await lock_area_and_user(session, request.user)
+            await complete_request(session, request)

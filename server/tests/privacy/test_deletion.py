@@ -9,10 +9,12 @@ from tests.support.accounts import (
     create_invite,
     dump_database,
     patch_user,
+    post_accept_invite,
     post_login,
     post_refresh,
+    receive_code,
 )
-from tests.support.reports import get_history, get_report, read_json
+from tests.support.reports import AREA_RING, get_history, get_report, read_json
 from tests.support.workflow import create_report_with_status, read_error
 
 DISPLAY_NAME = "Philippa Quarrington"
@@ -157,3 +159,29 @@ async def test_job_completes_request_of_user_without_area(create_client, resourc
     await run_deadline_job(resources, timedelta(days=29))
 
     assert unassigned.user.email not in dump_database(database_url)
+
+
+async def test_admin_awaiting_deletion_cannot_create_an_area(create_client):
+    unassigned = await create_client("admin", None)
+    await request_deletion(unassigned)
+
+    body = {"name": "Eastwick", "timezone": "Europe/London", "polygon": AREA_RING}
+    response = await unassigned.post("/area", json=body)
+
+    assert read_error(response) == (409, "deletion_requested")
+
+
+async def test_job_completes_request_of_user_who_then_joined_as_admin(
+    admin, anonymous, create_client, resources
+):
+    unassigned = await create_client("agent", None)
+    await request_deletion(unassigned)
+    await create_invite(admin, unassigned.user.email, "admin")
+    read_json(await post_accept_invite(anonymous, await receive_code(resources)))
+    # A successful demotion would leave the new member as the last admin.
+    await patch_user(admin, admin.user, role="agent")
+
+    await run_deadline_job(resources, timedelta(days=29))
+
+    [request] = read_json(await admin.get("/deletion-requests"))
+    assert request["status"] == "done"
