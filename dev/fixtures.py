@@ -22,6 +22,7 @@ FIXTURE_USERS = {
     "operator": ("Test Operator", Role.OPERATOR),
     "admin": ("Test Admin", Role.ADMIN),
     "unassigned": ("Unassigned Agent", Role.AGENT),
+    "unassignedAdmin": ("Unassigned Admin", Role.ADMIN),
 }
 
 router = APIRouter()
@@ -40,7 +41,7 @@ async def create_fixture_area(session: DatabaseSession) -> dict[str, Any]:
             display_name=display_name,
             password_hash=password_hash,
             role=role,
-            area_id=None if key == "unassigned" else area.id,
+            area_id=None if key.startswith("unassigned") else area.id,
         )
         users[key] = {"id": user.id, "email": user.email}
     lat, lng = TOWN.center

@@ -3,8 +3,8 @@ const { createApiClient } = require("./apiClient");
 const { createCaseFactories } = require("./caseFactories");
 
 /**
- * Creates an empty area with its own users: agent, secondAgent, approver, operator, admin and
- * unassigned. Each is an API client with `id`, `email` and `password`.
+ * Creates an empty area with its own users: agent, secondAgent, approver, operator, admin,
+ * unassigned and unassignedAdmin. Each is an API client with `id`, `email` and `password`.
  */
 async function createTestArea(apiUrl = process.env.API_URL) {
 	const anonymous = createApiClient(apiUrl);
