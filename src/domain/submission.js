@@ -3,8 +3,8 @@ import { listPhotos } from "./media";
 /** Returns what submission still needs. A queued photo counts, because Submit is sent after it. */
 export function listMissingFields(report) {
 	const isPresentByField = {
-		make: Boolean(report.sheet?.make),
-		model: Boolean(report.sheet?.model),
+		make: Boolean(report.sheet?.make?.trim()),
+		model: Boolean(report.sheet?.model?.trim()),
 		condition: Boolean(report.sheet?.condition),
 		photos: listPhotos(report, "inspection").length > 0,
 		offences: report.offences.length > 0,

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { Button } from "../../../components/Button";
@@ -6,6 +7,8 @@ import { DiscardGuard } from "../../../components/forms/DiscardGuard";
 import { PhotoField } from "../../../components/forms/PhotoField";
 import { ButtonRow } from "../../../components/layout/ButtonRow";
 import { Card } from "../../../components/layout/Card";
+import { ListCard } from "../../../components/layout/ListCard";
+import { ListRow } from "../../../components/layout/ListRow";
 import { Screen } from "../../../components/layout/Screen";
 import { ReportGate } from "../../../components/reports/ReportGate";
 import { ReportSummary } from "../../../components/reports/ReportSummary";
@@ -42,6 +45,7 @@ function CloseAsMovedSheet({ report, onClosed, onCancel }) {
 }
 
 function RecheckForm({ report }) {
+	const navigation = useNavigation();
 	const canRecord = useAvailableActions(report).recordNotice;
 	const [photo, setPhoto] = useState(null);
 	const [isConfirmingClose, setIsConfirmingClose] = useState(false);
@@ -81,6 +85,14 @@ function RecheckForm({ report }) {
 					onChange={setPhoto}
 				/>
 			</Card>
+			<ListCard>
+				<ListRow
+					icon="albums-outline"
+					title="Compare with the inspection"
+					subtitle="Photos, details and damage"
+					onPress={() => navigation.navigate("Evidence", { reportId: report.id })}
+				/>
+			</ListCard>
 			{isConfirmingClose && (
 				<CloseAsMovedSheet
 					report={report}

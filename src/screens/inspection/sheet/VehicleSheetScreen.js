@@ -25,7 +25,7 @@ function createSheetValues(sheet) {
 }
 
 function getMissingMessages(report, values) {
-	const missingFields = listMissingFields({ ...report, sheet: normalizeSheet(values) });
+	const missingFields = listMissingFields({ ...report, sheet: values });
 	const fieldNames = Object.keys(MISSING_MESSAGES).filter((name) => missingFields.includes(name));
 	return pickFields(MISSING_MESSAGES, fieldNames);
 }

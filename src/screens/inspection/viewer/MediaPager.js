@@ -13,9 +13,8 @@ export function MediaPager({ mediaList, index, getLabel, onIndexChange }) {
 	const listRef = useRef(null);
 	const [initialIndex] = useState(index);
 	const [height, setHeight] = useState(window.height);
-	const [zoomedMediaId, setZoomedMediaId] = useState(null);
+	const [isZoomedById, setIsZoomedById] = useState({});
 	const { width } = window;
-	const isZoomed = zoomedMediaId === mediaList[index].id;
 
 	function followScroll({ nativeEvent }) {
 		const scrolledIndex = Math.round(nativeEvent.contentOffset.x / width);
@@ -35,7 +34,7 @@ export function MediaPager({ mediaList, index, getLabel, onIndexChange }) {
 				horizontal
 				pagingEnabled
 				tabIndex={0}
-				scrollEnabled={!isZoomed}
+				scrollEnabled={!isZoomedById[mediaList[index].id]}
 				showsHorizontalScrollIndicator={false}
 				initialScrollIndex={initialIndex}
 				initialNumToRender={2}
@@ -55,8 +54,8 @@ export function MediaPager({ mediaList, index, getLabel, onIndexChange }) {
 						label={getLabel(media)}
 						size={{ width, height }}
 						isCurrent={pageIndex === index}
-						isZoomed={zoomedMediaId === media.id}
-						onZoomChange={(value) => setZoomedMediaId(value ? media.id : null)}
+						isZoomed={Boolean(isZoomedById[media.id])}
+						onZoomChange={(isZoomed) => setIsZoomedById({ ...isZoomedById, [media.id]: isZoomed })}
 					/>
 				)}
 			/>

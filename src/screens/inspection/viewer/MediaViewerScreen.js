@@ -16,6 +16,7 @@ import { useAppearance } from "../../../context/AppearanceContext";
 import { findMedia, listInspectionMedia, listRelatedMedia } from "../../../domain/media";
 import { useAvailableActions } from "../../../hooks/useAvailableActions";
 import { useRemoveMedia } from "../../../hooks/useInspectionMedia";
+import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
 import { formatDateTime } from "../../../messages/format";
 import { spacing } from "../../../theme/metrics";
 import { MediaPager } from "./MediaPager";
@@ -50,6 +51,7 @@ function MediaViewer({ report, initialMediaId }) {
 	const { top, bottom } = useSafeAreaInsets();
 	const canEdit = useAvailableActions(report).edit;
 	const removeMedia = useRemoveMedia();
+	const { isSaved, markSaved } = useLeaveAfterSave();
 	const [mediaId, setMediaId] = useState(initialMediaId);
 	const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 	const media = findMedia(report, mediaId);
@@ -60,7 +62,8 @@ function MediaViewer({ report, initialMediaId }) {
 	};
 
 	if (!media) {
-		return isConfirmingDelete ? <View style={[styles.fill, surface]} /> : <MediaUnavailable />;
+		const isLeaving = removeMedia.isRunning || isSaved;
+		return isLeaving ? <View style={[styles.fill, surface]} /> : <MediaUnavailable />;
 	}
 
 	const mediaList = listRelatedMedia(report, media);
@@ -68,7 +71,7 @@ function MediaViewer({ report, initialMediaId }) {
 
 	async function deleteMedia() {
 		const { isSuccess } = await removeMedia.run(media);
-		if (isSuccess) navigation.goBack();
+		if (isSuccess) markSaved();
 	}
 
 	return (
@@ -101,7 +104,7 @@ function MediaViewer({ report, initialMediaId }) {
 				getLabel={getMediaTitle}
 				onIndexChange={(index) => setMediaId(mediaList[index].id)}
 			/>
-			{isConfirmingDelete && (
+			{isConfirmingDelete && canDelete && (
 				<ConfirmSheet
 					title={`Delete this ${media.kind}?`}
 					message={"It will be removed from the report's evidence. This can't be undone."}

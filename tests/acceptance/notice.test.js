@@ -1,0 +1,90 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { addDays } from "date-fns/addDays";
+
+import { formatDate } from "../../src/messages/format";
+import { pressLabel, saveForm, startInspection } from "../support/inspection";
+import { pressButton } from "../support/renderApp";
+
+const openNotice = () => pressLabel(/^Notice · /);
+
+async function openRecheckOffline({ area, report, device }) {
+	const photo = await area.uploadPhoto(report, { purpose: "notice" });
+	const placedAt = addDays(new Date(), -8).toISOString();
+	await area.agent.post(`/reports/${report.id}/notice`, { photoId: photo.id, placedAt });
+	await pressLabel(/^Recheck · /);
+	await device.setConnected(false);
+}
+
+test("the notice form shows when the period ends", async () => {
+	await startInspection();
+
+	await openNotice();
+
+	expect(await screen.findByText(`Ends ${formatDate(addDays(new Date(), 7))}`)).toBeOnTheScreen();
+});
+
+test("a notice requires a photo", async () => {
+	await startInspection();
+	await openNotice();
+
+	await pressButton("Save notice");
+
+	expect(await screen.findByText("Add a photo of the notice on the vehicle")).toBeOnTheScreen();
+});
+
+test("a notice recorded offline reaches the server with its photo", async () => {
+	const { device, waitForReport } = await startInspection();
+	await openNotice();
+	await device.setConnected(false);
+
+	await pressLabel("Camera");
+	await pressButton("Take photo");
+	await screen.findByLabelText("Your photo");
+	await saveForm("Save notice");
+	await device.setConnected(true);
+
+	await waitForReport({ notice: { photoId: expect.any(String) }, media: [{ purpose: "notice" }] });
+});
+
+test("a recheck shows the earlier photo", async () => {
+	await openRecheckOffline(await startInspection());
+
+	expect(await screen.findByLabelText("Earlier photo")).toBeOnTheScreen();
+});
+
+test("a recheck leads to the inspection's evidence", async () => {
+	await openRecheckOffline(await startInspection({ status: "inspected" }));
+
+	fireEvent.press(await screen.findByText("Compare with the inspection"));
+
+	expect(await screen.findByText("Flat tyres and a broken window")).toBeOnTheScreen();
+});
+
+test("'Still there' recorded offline reaches the server with its photo", async () => {
+	const inspection = await startInspection();
+	await openRecheckOffline(inspection);
+
+	await pressLabel("Gallery");
+	await screen.findByLabelText("Your photo");
+	await saveForm("Still there");
+	await inspection.device.setConnected(true);
+
+	await inspection.waitForReport({
+		reinspection: { photoId: expect.any(String) },
+		media: [{ purpose: "notice" }, { purpose: "reinspection" }],
+	});
+});
+
+test("'It has moved' recorded offline closes the report", async () => {
+	const inspection = await startInspection();
+	await openRecheckOffline(inspection);
+
+	await pressLabel("It has moved");
+	await saveForm("Close as moved");
+	await inspection.device.setConnected(true);
+
+	await inspection.waitForReport({
+		status: "closed_invalid",
+		closure: { reasonCode: "moved_by_owner" },
+	});
+});
