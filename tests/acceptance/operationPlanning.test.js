@@ -69,6 +69,20 @@ test("leaving a form with input asks first", async () => {
 	expect(screen.getByLabelText("Truck")).toHaveDisplayValue("Flatbed 4");
 });
 
+test("a vehicle that is held while the form is open must be removed first", async () => {
+	const { area, reports } = await createAreaWithVehicles(1);
+	await openNewForm(area);
+	await pressButton("Choose vehicles");
+	await pressLabel(/^FG58-WSE /);
+	await pressButton("Done");
+
+	await area.agent.post(`/reports/${reports[0].id}/hold`, { reasonCode: "owner_objection" });
+	await screen.findByText("No longer available");
+	await pressButton("Create operation");
+
+	expect(await screen.findByText(/^Remove stop 1/)).toBeOnTheScreen();
+});
+
 test("a window may cross midnight", async () => {
 	const { getOperation } = await openNewOperation(1);
 	await pressButton("Edit operation");
