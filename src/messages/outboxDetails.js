@@ -1,20 +1,17 @@
-import { EDITABLE_FIELDS } from "../domain/records";
+import { CHOICE_FIELDS } from "./conflicts";
 import { describeStrokes } from "./drawing";
-import { formatFieldValue, getFieldLabel } from "./fields";
 import { formatDateTime } from "./format";
 import { CLOSE_REASON_OPTIONS, COLLECTION_FAILURE_OPTIONS } from "./options";
 
-function listRecordDetails(recordType) {
-	return (payload) =>
-		EDITABLE_FIELDS[recordType].map((name) => [
-			getFieldLabel(recordType, name),
-			payload[name] === "" ? null : formatFieldValue(recordType, name, payload[name]),
-		]);
+function listFieldDetails(fields, values) {
+	return fields.map(({ name, label, format }) => [label, values[name] && format(values[name])]);
 }
 
 const DETAILS_BY_TYPE = {
-	sheet: listRecordDetails("sheet"),
-	offence: listRecordDetails("offence"),
+	sheet: (payload) => listFieldDetails(CHOICE_FIELDS.sheet, payload),
+	// A queued offence has `lat` and `lng`; a draft has `position`, which may be null.
+	offence: ({ lat, lng, ...values }) =>
+		listFieldDetails(CHOICE_FIELDS.offence, { position: { lat, lng }, ...values }),
 	drawing: ({ strokes }) => [["Marks", describeStrokes(strokes)]],
 	notice: ({ placedAt }) => [["Placed", formatDateTime(placedAt)]],
 	reinspection: ({ observedAt }) => [["Still there on", formatDateTime(observedAt)]],

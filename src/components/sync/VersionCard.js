@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { useAppearance } from "../../context/AppearanceContext";
 import { spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
-import { SelectionCard } from "../forms/SelectionCard";
+import { OpaqueSelectionCard } from "../forms/OpaqueSelectionCard";
 import { Icon } from "../Icon";
 import { Row } from "../layout/Row";
 
@@ -11,14 +10,14 @@ const SIDE_LABELS = { mine: "Yours", theirs: "Theirs" };
 
 /** One side of a conflict. `side` is "mine" or "theirs"; `children` go below `text`. */
 export function VersionCard({ subject, side, text, isSelected, onPress, style, children }) {
-	const { colors } = useAppearance();
 	const shownText = text || "Left empty";
 	return (
-		<SelectionCard
+		<OpaqueSelectionCard
 			label={`${subject}, ${SIDE_LABELS[side].toLowerCase()}: ${shownText}`}
 			isSelected={isSelected}
 			onPress={onPress}
-			style={[styles.card, !isSelected && { backgroundColor: colors.card }, style]}
+			containerStyle={style}
+			style={styles.card}
 		>
 			<View>
 				<Row isSpread>
@@ -34,10 +33,10 @@ export function VersionCard({ subject, side, text, isSelected, onPress, style, c
 				<AppText variant={text ? "rowTitle" : "body"}>{shownText}</AppText>
 			</View>
 			{children}
-		</SelectionCard>
+		</OpaqueSelectionCard>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: { justifyContent: "flex-start", gap: spacing.sm },
+	card: { justifyContent: "space-between", gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../components/Button";
@@ -16,6 +16,7 @@ import {
 	undoChange,
 } from "../../domain/drawing";
 import { useDrawingEditor } from "../../hooks/useDrawingEditor";
+import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { DAMAGE_OPTIONS, DRAWING_TITLE } from "../../messages/drawing";
 import { spacing } from "../../theme/metrics";
 import { DrawingCanvas } from "./DrawingCanvas";
@@ -25,16 +26,12 @@ export function DrawingEditor({ report }) {
 	const navigation = useNavigation();
 	const { state, setState, canSave, hasDraftFailed, save } = useDrawingEditor(report);
 	const [selection, setSelection] = useState({ damage: "broken", width: "thin" });
-	const [isSaved, setIsSaved] = useState(false);
+	const { isSaved, markSaved } = useLeaveAfterSave();
 	const viewRef = useRef(null);
 	const isLocked = save.isRunning || isSaved;
 
 	// On iOS a stroke to the right would otherwise be a swipe back.
 	useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
-
-	useEffect(() => {
-		if (isSaved && navigation.isFocused()) navigation.goBack();
-	}, [isSaved, navigation]);
 
 	const brush = useMemo(
 		() => ({
@@ -50,7 +47,7 @@ export function DrawingEditor({ report }) {
 
 	async function saveDrawing() {
 		const { isSuccess } = await save.run(viewRef);
-		if (isSuccess) setIsSaved(true);
+		if (isSuccess) markSaved();
 	}
 
 	return (

@@ -1,29 +1,20 @@
 import { DrawingView } from "../../components/drawing/DrawingView";
-import { Callout } from "../../components/feedback/Callout";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Screen } from "../../components/layout/Screen";
 import { ReportGate } from "../../components/reports/ReportGate";
-import { useSession } from "../../context/SessionContext";
-import { isEvidenceEditable } from "../../domain/statuses";
+import { useAvailableActions } from "../../hooks/useAvailableActions";
 import { useReportDrafts } from "../../hooks/useReportDrafts";
 import { DRAWING_TITLE } from "../../messages/drawing";
-import { STATUS_OPTIONS } from "../../messages/options";
+import { ReadOnlyCallout } from "../inspection/ReadOnlyCallout";
 import { DrawingEditor } from "./DrawingEditor";
 
 function ReadOnlyDrawing({ report }) {
 	const { drawing } = report;
 	const hasDraft = useReportDrafts(report.id).some(({ type }) => type === "drawing");
-	const status = STATUS_OPTIONS[report.status].label.toLowerCase();
 	const draftNote = hasDraft ? " Your unsaved marks are under Sync in Settings." : "";
 	return (
 		<Screen title={DRAWING_TITLE}>
-			{!isEvidenceEditable(report) && (
-				<Callout
-					icon="lock-closed-outline"
-					title="The drawing can no longer be changed"
-					message={`The report's status is now “${status}”.${draftNote}`}
-				/>
-			)}
+			<ReadOnlyCallout report={report} message={`The drawing can't be changed.${draftNote}`} />
 			{drawing ? (
 				<DrawingView vehicleType={drawing.vehicleType} strokes={drawing.strokes} />
 			) : (
@@ -38,17 +29,15 @@ function ReadOnlyDrawing({ report }) {
 	);
 }
 
+function ReportDrawing({ report }) {
+	const canEdit = useAvailableActions(report).edit;
+	return canEdit ? <DrawingEditor report={report} /> : <ReadOnlyDrawing report={report} />;
+}
+
 export function DrawingScreen({ route }) {
-	const { user } = useSession();
 	return (
 		<ReportGate reportId={route.params.reportId} title={DRAWING_TITLE}>
-			{(report) =>
-				user.role === "agent" && isEvidenceEditable(report) ? (
-					<DrawingEditor report={report} />
-				) : (
-					<ReadOnlyDrawing report={report} />
-				)
-			}
+			{(report) => <ReportDrawing report={report} />}
 		</ReportGate>
 	);
 }

@@ -4,10 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { ModalSheet } from "../../components/feedback/ModalSheet";
 import { ChoiceList } from "../../components/forms/ChoiceList";
-import { SelectionCard } from "../../components/forms/SelectionCard";
+import { OpaqueSelectionCard } from "../../components/forms/OpaqueSelectionCard";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/layout/Row";
-import { useAppearance } from "../../context/AppearanceContext";
 import { DAMAGE_OPTIONS, STROKE_WIDTH_OPTIONS } from "../../messages/drawing";
 import { VEHICLE_TYPE_OPTIONS } from "../../messages/options";
 import { radii, spacing } from "../../theme/metrics";
@@ -16,12 +15,12 @@ import { radii, spacing } from "../../theme/metrics";
 const MAX_LABEL_SCALE = 1.3;
 
 function Tool({ text, label = text, isSelected, sample, ...props }) {
-	const { colors } = useAppearance();
 	return (
-		<SelectionCard
+		<OpaqueSelectionCard
 			label={label}
 			isSelected={isSelected}
-			style={[styles.tool, !isSelected && { backgroundColor: colors.card }]}
+			containerStyle={styles.cell}
+			style={styles.tool}
 			{...props}
 		>
 			{sample}
@@ -34,7 +33,7 @@ function Tool({ text, label = text, isSelected, sample, ...props }) {
 			>
 				{text}
 			</AppText>
-		</SelectionCard>
+		</OpaqueSelectionCard>
 	);
 }
 
@@ -53,7 +52,7 @@ function OutlineTool({ vehicleType, onChange }) {
 				role="button"
 				aria-checked={undefined}
 				text={label}
-				label={`Change outline: ${label}`}
+				label={`${label}, change outline`}
 				sample={<Icon name="swap-horizontal" size={16} color="textSecondary" />}
 				onPress={() => setIsOpen(true)}
 			/>
@@ -79,30 +78,26 @@ export function DrawingTools({ selection, vehicleType, onSelect, onChangeVehicle
 		<View style={styles.tools}>
 			<Row role="radiogroup" aria-label="Kind of damage">
 				{Object.entries(DAMAGE_OPTIONS).map(([damage, { label, color }]) => (
-					<View key={damage} style={styles.cell}>
-						<Tool
-							text={label}
-							isSelected={damage === selection.damage}
-							sample={<View style={[styles.swatch, { backgroundColor: color }]} />}
-							onPress={() => onSelect({ ...selection, damage })}
-						/>
-					</View>
+					<Tool
+						key={damage}
+						text={label}
+						isSelected={damage === selection.damage}
+						sample={<View style={[styles.swatch, { backgroundColor: color }]} />}
+						onPress={() => onSelect({ ...selection, damage })}
+					/>
 				))}
 			</Row>
 			<Row>
 				{Object.entries(STROKE_WIDTH_OPTIONS).map(([width, { label }]) => (
-					<View key={width} style={styles.cell}>
-						<Tool
-							text={label}
-							isSelected={width === selection.width}
-							sample={<View style={[styles[width], brushSurface]} />}
-							onPress={() => onSelect({ ...selection, width })}
-						/>
-					</View>
+					<Tool
+						key={width}
+						text={label}
+						isSelected={width === selection.width}
+						sample={<View style={[styles[width], brushSurface]} />}
+						onPress={() => onSelect({ ...selection, width })}
+					/>
 				))}
-				<View style={styles.cell}>
-					<OutlineTool vehicleType={vehicleType} onChange={onChangeVehicleType} />
-				</View>
+				<OutlineTool vehicleType={vehicleType} onChange={onChangeVehicleType} />
 			</Row>
 		</View>
 	);

@@ -46,5 +46,5 @@ export function DrawingConflict({ mine, theirs, isSaving, onSave, ...layoutProps
 
 const styles = StyleSheet.create({
 	versions: { alignItems: "stretch" },
-	version: { flex: 1, justifyContent: "space-between" },
+	version: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { IconTile } from "../../components/IconTile";
 import { Card } from "../../components/layout/Card";
 import { Row } from "../../components/layout/Row";
 import { Screen } from "../../components/layout/Screen";
-import { useSyncQueue } from "../../hooks/useSyncQueue";
+import { useSyncNow, useSyncQueue } from "../../hooks/useSyncQueue";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { getErrorMessage } from "../../messages/errors";
 import { joinParts } from "../../messages/format";
@@ -37,7 +37,8 @@ function SummaryCard({ title, icon, tone, message }) {
 
 export function SyncScreen() {
 	const { items, sendableIds, groups } = useSyncQueue();
-	const { isOnline, isSyncing, hasSynced, syncedAt, error, syncNow } = useSyncStatus();
+	const { isOnline, hasSynced, syncedAt, error } = useSyncStatus();
+	const syncNow = useSyncNow();
 	const summary = {
 		...summarizeSync({ items, isOnline, hasSynced, error }),
 		message: joinParts(isOnline ? "Online" : "Offline", formatLastSync(syncedAt)),
@@ -47,7 +48,12 @@ export function SyncScreen() {
 	const footer = (
 		<>
 			{isOnline && error && <Callout tone="warning" message={getErrorMessage(error)} />}
-			<Button label="Sync now" icon="sync" isLoading={isSyncing} onPress={() => syncNow()} />
+			<Button
+				label="Sync now"
+				icon="sync"
+				isLoading={syncNow.isRunning}
+				onPress={() => syncNow.run()}
+			/>
 		</>
 	);
 

@@ -1,0 +1,125 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { openSheet, pressLabel, saveForm, startInspection } from "../support/inspection";
+import { fillField } from "../support/renderApp";
+import { drawStroke, openDrawing } from "../support/touchDrawing";
+
+const SHEET_REQUEST = { method: "PUT", path: /\/sheet$/ };
+const PLATE_REFUSAL = {
+	status: 422,
+	body: { code: "validation_failed", fieldErrors: [{ field: "plate", code: "invalid_plate" }] },
+};
+
+async function saveModel(model) {
+	await openSheet();
+	await fillField("Model", model);
+	await saveForm("Save sheet");
+}
+
+async function leaveReportForSettings() {
+	await pressLabel("Back");
+	await pressLabel("Settings");
+}
+
+async function leaveReportForSync() {
+	await leaveReportForSettings();
+	fireEvent.press(await screen.findByText(/^Sync (is|in|needs) /));
+	await screen.findByLabelText("Sync now");
+}
+
+/** The report is closed elsewhere while the user edits its sheet offline. */
+async function openSyncWithRefusedSheet() {
+	const { area, report, device } = await startInspection({ status: "inspected" });
+	await device.setConnected(false);
+	await saveModel("Focus");
+	await area.secondAgent.post(`/reports/${report.id}/close`, { reasonCode: "vehicle_absent" });
+	await device.setConnected(true);
+	await leaveReportForSync();
+	await screen.findByText("1 change needs attention");
+}
+
+test("check 4: a sheet and a drawing saved offline show 2 pending, then reach the server", async () => {
+	const { area, report, device } = await startInspection({ status: "inspected" });
+	await device.setConnected(false);
+	await saveModel("Focus");
+	await openDrawing();
+	await drawStroke();
+	await saveForm("Save drawing");
+	expect(await screen.findByText("2 pending")).toBeOnTheScreen();
+	await leaveReportForSettings();
+
+	await device.setConnected(true);
+
+	expect(await screen.findByText("0 pending")).toBeOnTheScreen();
+	const { sheet, drawing, media } = await area.getReport(report);
+	expect(sheet.model).toBe("Focus");
+	expect(drawing.strokes).toHaveLength(1);
+	expect(media).toContainEqual(expect.objectContaining({ id: drawing.imageId, kind: "drawing" }));
+});
+
+test("a refused item shows why, and what was entered", async () => {
+	await openSyncWithRefusedSheet();
+
+	await pressLabel("Vehicle sheet, Not accepted");
+
+	expect(await screen.findByText(/Its status is now “closed”/)).toBeOnTheScreen();
+	expect(await screen.findByText("Focus")).toBeOnTheScreen();
+});
+
+test("a refused item is discarded after a confirmation that names the vehicle", async () => {
+	await openSyncWithRefusedSheet();
+
+	await pressLabel("Discard: Vehicle sheet");
+	await screen.findByText(/KX09-RTV .* at 14 Foundry Lane will be removed/);
+	await pressLabel("Discard");
+
+	expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
+});
+
+test("Retry sends a refused item again", async () => {
+	const { device, waitForReport } = await startInspection({ status: "inspected" });
+	device.stubResponses(SHEET_REQUEST, PLATE_REFUSAL);
+	await saveModel("Focus");
+
+	await pressLabel("Retry: Vehicle sheet");
+
+	await waitForReport({ sheet: { model: "Focus" } });
+});
+
+test("Edit opens the form with the refused values", async () => {
+	const { device } = await startInspection({ status: "inspected" });
+	device.stubResponses(SHEET_REQUEST, PLATE_REFUSAL);
+	await saveModel("Focus");
+
+	await pressLabel("Edit: Vehicle sheet");
+
+	expect(await screen.findByLabelText("Model")).toHaveDisplayValue("Focus");
+});
+
+test("Sync now sends an item that is waiting for its next attempt", async () => {
+	const { device, waitForReport } = await startInspection({ status: "inspected" });
+	const outage = device.stubResponses({ ...SHEET_REQUEST, count: Infinity }, { status: 503 });
+	await saveModel("Focus");
+	await leaveReportForSync();
+	await screen.findByText(/The server is not responding. It will be sent again/);
+	outage.remove();
+
+	await pressLabel("Sync now");
+
+	await waitForReport({ sheet: { model: "Focus" } });
+});
+
+test("an unsaved draft is listed and can be continued", async () => {
+	await startInspection({ status: "inspected" });
+	await openSheet();
+	await fillField("Model", "Focus");
+	await screen.findByText("Draft saved");
+	await pressLabel("Back");
+	await screen.findByLabelText(/^Vehicle sheet.*Unsaved/);
+	await leaveReportForSync();
+
+	await pressLabel("Vehicle sheet, Draft, not saved yet");
+	await pressLabel("Continue: Vehicle sheet draft");
+
+	expect(await screen.findByLabelText("Model")).toHaveDisplayValue("Focus");
+});
