@@ -71,9 +71,14 @@ export const files = {
 			}));
 	},
 
-	downloadFile: ({ url, headers, path }) =>
+	downloadFile: ({ url, headers, path, onProgress, signal }) =>
 		runWithTemporaryFile(async (temporaryFile) => {
-			const options = { headers, sessionType: SESSION_TYPE };
+			const options = {
+				headers,
+				sessionType: SESSION_TYPE,
+				onProgress: () => onProgress?.(),
+				signal,
+			};
 			try {
 				await File.createDownloadTask(url, temporaryFile, options).downloadAsync();
 			} catch (error) {

@@ -1,23 +1,8 @@
 import { useCallback, useRef, useState } from "react";
 
 import { useWorkspace } from "../context/SessionContext";
-import { findEmbeddedRecord, getRecordKey } from "../domain/records";
+import { openRecordForm } from "../services/outbox/recordForm";
 import { useAction } from "./useAction";
-
-function openEditor({ store, outbox, drafts, reportViews }, reference) {
-	const key = getRecordKey(reference);
-	const queuedItem = outbox
-		.listReportItems(reference.reportId)
-		.filter((item) => getRecordKey(item) === key)
-		.pop();
-	const serverRecord = findEmbeddedRecord(store.reports.getRecord(reference.reportId), reference);
-	drafts.openForm(key, queuedItem ? queuedItem.base : serverRecord);
-	return {
-		key,
-		record: findEmbeddedRecord(reportViews.getReport(reference.reportId), reference),
-		draftValues: drafts.getDraft(key)?.values ?? null,
-	};
-}
 
 /**
  * Edits a sheet, an offence or a drawing offline. `reference` is `{type, reportId, recordId?}`, and
@@ -27,7 +12,7 @@ function openEditor({ store, outbox, drafts, reportViews }, reference) {
 export function useRecordEditor(reference, { successMessage } = {}) {
 	const workspace = useWorkspace();
 	const { drafts, outbox } = workspace;
-	const [{ key, record, draftValues }] = useState(() => openEditor(workspace, reference));
+	const [{ key, record, draftValues }] = useState(() => openRecordForm(workspace, reference));
 	const [draftStatus, setDraftStatus] = useState(draftValues ? "saved" : "none");
 	const isFinishedRef = useRef(false);
 

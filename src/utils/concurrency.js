@@ -8,26 +8,17 @@ export function createMutex() {
 	};
 }
 
-/** Wraps `task` so that calls made while it runs cause exactly one more run, and wait for it. */
+/** Wraps `task` so that calls made while it runs share exactly one more run, and wait for it. */
 export function coalesceCalls(task) {
-	let activeRun = null;
-	let isRequested = false;
-
-	async function runWhileRequested() {
-		try {
-			while (isRequested) {
-				isRequested = false;
-				await task();
-			}
-		} finally {
-			activeRun = null;
-		}
-	}
+	const runExclusive = createMutex();
+	let nextRun = null;
 
 	return function requestRun() {
-		isRequested = true;
-		activeRun ??= runWhileRequested();
-		return activeRun;
+		nextRun ??= runExclusive(() => {
+			nextRun = null;
+			return task();
+		});
+		return nextRun;
 	};
 }
 

@@ -51,8 +51,8 @@ export function createFakeFiles({ table, settings, network, host }) {
 				});
 		},
 
-		async downloadFile({ url, headers, path }) {
-			const response = await network.fetch(url, { headers });
+		async downloadFile({ url, headers, path, signal }) {
+			const response = await network.fetch(url, { headers, signal });
 			if (response.ok) {
 				await writeFile(path, await response.blob());
 			}

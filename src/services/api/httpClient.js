@@ -1,6 +1,7 @@
 import { create as createAxios } from "axios";
 
 import { ApiError, NetworkError } from "../errors";
+import { runTransfer } from "./transfer";
 
 const REQUEST_TIMEOUT_MS = 30000;
 
@@ -74,15 +75,25 @@ export function createHttpClient({ adapters, credentials, signal }) {
 		patch: (url, data, idempotencyKey) => request("patch", url, { data, idempotencyKey }),
 		delete: (url, idempotencyKey) => request("delete", url, { idempotencyKey }),
 
-		async upload(url, { method = "POST", uri, mimeType, fields = {}, onProgress }) {
-			const options = { url: apiUrl + url, method, uri, mimeType, fields, onProgress, signal };
-			const response = await sendAuthorized((headers) => files.uploadFile({ ...options, headers }));
+		async upload(url, { idempotencyKey, onProgress, signal: uploadSignal, ...fileOptions }) {
+			const options = { url: apiUrl + url, method: "POST", fields: {}, ...fileOptions };
+			const keyHeader = idempotencyKey ? { "Idempotency-Key": idempotencyKey } : {};
+			const response = await sendAuthorized((headers) =>
+				runTransfer(
+					(transfer) =>
+						files.uploadFile({ ...options, ...transfer, headers: { ...headers, ...keyHeader } }),
+					{ signals: [signal, uploadSignal], onProgress },
+				),
+			);
 			return readBody(response.status, response.body);
 		},
 
 		async download(url, path) {
 			const response = await sendAuthorized((headers) =>
-				files.downloadFile({ url: apiUrl + url, headers, path }),
+				runTransfer(
+					(transfer) => files.downloadFile({ ...transfer, url: apiUrl + url, headers, path }),
+					{ signals: [signal] },
+				),
 			);
 			readBody(response.status, "");
 		},

@@ -3,8 +3,16 @@
 export function createMediaApi(http) {
 	return {
 		/** @returns {Promise<Schemas["SavedMediaResponse"]>} */
-		uploadMedia: ({ id, reportId, kind, purpose, uri, mimeType, onProgress }) =>
-			http.upload("/media", { uri, mimeType, onProgress, fields: { id, reportId, kind, purpose } }),
+		uploadMedia: ({ id, reportId, kind, purpose, uri, mimeType, onProgress, signal }) =>
+			http.upload("/media", {
+				uri,
+				mimeType,
+				onProgress,
+				signal,
+				fields: { id, reportId, kind, purpose },
+				// The id alone would let a replay restore a photo that a colleague has since deleted.
+				idempotencyKey: id,
+			}),
 		downloadMedia: (mediaId, variant, path) =>
 			http.download(
 				`/media/${mediaId}${variant === "thumbnail" ? "?variant=thumbnail" : ""}`,

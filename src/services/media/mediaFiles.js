@@ -1,6 +1,8 @@
 import { throwStorageError } from "../errors";
 
 const MAX_CACHE_BYTES = 300 * 1024 * 1024;
+// Measuring the cache reads every file's size, so a burst of downloads shares one measurement.
+const TRIM_DELAY_MS = 30000;
 
 // The iOS player recognises a video by its extension.
 const FILE_EXTENSIONS = { photo: "jpg", drawing: "png", video: "mp4" };
@@ -14,15 +16,39 @@ export function createMediaFiles({ files, api, userId, signal }) {
 	const cacheDirectory = `users/${userId}/cache`;
 	const cachedPaths = new Set();
 	const downloadsByPath = new Map();
+	let trimTimer = null;
+
+	signal.addEventListener("abort", () => clearTimeout(trimTimer));
 
 	function getCachePath({ id, kind }, variant) {
 		return `${cacheDirectory}/${id}-${variant}.${FILE_EXTENSIONS[kind]}`;
 	}
 
+	/** Deletes the oldest of `cachedFiles` until the cache is within its limit. */
+	async function trimCache(cachedFiles) {
+		let totalBytes = 0;
+		for (const { path, size } of cachedFiles.sort((a, b) => b.modifiedAt - a.modifiedAt)) {
+			totalBytes += size;
+			if (totalBytes > MAX_CACHE_BYTES) {
+				cachedPaths.delete(path);
+				// A file that cannot be deleted now is deleted by the next trim.
+				await files.deleteFile(path).catch(() => {});
+			}
+		}
+	}
+
+	function scheduleTrim() {
+		trimTimer ??= setTimeout(() => {
+			trimTimer = null;
+			files.listFiles(cacheDirectory).then(trimCache, () => {});
+		}, TRIM_DELAY_MS);
+	}
+
 	async function registerCachedFile(path) {
 		// A transfer that ends after sign-out must not leave case data on the phone.
-		if (signal.aborted) await files.deleteFile(path);
-		else cachedPaths.add(path);
+		if (signal.aborted) return files.deleteFile(path);
+		cachedPaths.add(path);
+		scheduleTrim();
 	}
 
 	async function downloadFile(media, variant, path) {
@@ -44,6 +70,7 @@ export function createMediaFiles({ files, api, userId, signal }) {
 
 	/** Deletes those of `candidates` that no outbox item refers to. */
 	async function deleteUnusedFiles(candidates, items) {
+		if (candidates.length === 0) return;
 		const usedPaths = new Set(items.flatMap((item) => item.files.map(({ path }) => path)));
 		const unusedFiles = candidates.filter(({ path }) => !usedPaths.has(path));
 		await Promise.allSettled(unusedFiles.map(({ path }) => files.deleteFile(path)));
@@ -57,7 +84,9 @@ export function createMediaFiles({ files, api, userId, signal }) {
 		getDocumentPath: (fileName) => `${cacheDirectory}/${fileName}`,
 
 		async load(outboxItems) {
-			(await files.listFiles(cacheDirectory)).forEach(({ path }) => cachedPaths.add(path));
+			const cachedFiles = await files.listFiles(cacheDirectory);
+			cachedFiles.forEach(({ path }) => cachedPaths.add(path));
+			await trimCache(cachedFiles);
 			await deleteUnusedFiles(await files.listFiles(unsentDirectory), outboxItems);
 		},
 
@@ -83,21 +112,6 @@ export function createMediaFiles({ files, api, userId, signal }) {
 			const path = getCachePath(media, variant);
 			if (!downloadsByPath.has(path)) downloadsByPath.set(path, downloadFile(media, variant, path));
 			return downloadsByPath.get(path);
-		},
-
-		/** Deletes the oldest cached files until the cache is within its limit. */
-		async trimCache() {
-			const newestFirst = (await files.listFiles(cacheDirectory)).sort(
-				(a, b) => b.modifiedAt - a.modifiedAt,
-			);
-			let totalBytes = 0;
-			for (const { path, size } of newestFirst) {
-				totalBytes += size;
-				if (totalBytes > MAX_CACHE_BYTES) {
-					cachedPaths.delete(path);
-					await files.deleteFile(path);
-				}
-			}
 		},
 
 		async clearCache() {

@@ -4,6 +4,7 @@ import { upsertById } from "../../utils/objects";
  * One user action that waits to reach the server.
  * @typedef {object} OutboxItem
  * @property {string} id Sent as the Idempotency-Key.
+ * @property {string} storageId Inherited by a replacement, which so takes effect in one write.
  * @property {number} sequence Send order.
  * @property {keyof typeof ITEM_TYPES} type
  * @property {string} [reportId]
@@ -19,12 +20,24 @@ import { upsertById } from "../../utils/objects";
  * @property {string} createdAt
  */
 
-function addVersion({ payload, base }) {
-	return { ...payload, version: base?.version ?? 0 };
+function isRecordMissing({ code, currentRecord }) {
+	return code === "not_found" || (code === "version_conflict" && !currentRecord);
+}
+
+function sendVersioned(saveRecord) {
+	return async (api, item) => {
+		try {
+			return await saveRecord(api, item, { ...item.payload, version: item.base?.version ?? 0 });
+		} catch (error) {
+			if (!item.base || !isRecordMissing(error)) throw error;
+			// A restored database lacks the edited record. Creating it overwrites nothing.
+			return saveRecord(api, item, { ...item.payload, version: 0 });
+		}
+	};
 }
 
 function storeReport(store, item, report) {
-	return store.putReport(report);
+	return store.updateReport(report);
 }
 
 function storeEmbeddedRecord(getChanges) {
@@ -39,39 +52,52 @@ export const storeUploadedMedia = storeEmbeddedRecord((report, media) => ({
 /**
  * `isVersioned`: the payload is a whole record, saved with the version of the item's base.
  * `endsEditing`: the item waits for every earlier item of its report, whatever their state.
+ * `isVisit`: each item records a visit of its own, so a later one does not replace a pending one.
  */
 export const ITEM_TYPES = {
 	sheet: {
 		isVersioned: true,
-		send: (api, item) => api.inspections.saveSheet(item.reportId, addVersion(item), item.id),
+		send: sendVersioned((api, item, sheet) =>
+			api.inspections.saveSheet(item.reportId, sheet, item.id),
+		),
 		storeResult: storeEmbeddedRecord((report, sheet) => ({ sheet })),
 	},
 	offence: {
 		isVersioned: true,
-		send(api, item) {
-			const saveOffence = item.base ? api.inspections.updateOffence : api.inspections.addOffence;
-			return saveOffence(item.reportId, { ...addVersion(item), id: item.recordId }, item.id);
-		},
+		send: sendVersioned((api, item, offence) => {
+			const { addOffence, updateOffence } = api.inspections;
+			const saveOffence = offence.version === 0 ? addOffence : updateOffence;
+			return saveOffence(item.reportId, { ...offence, id: item.recordId }, item.id);
+		}),
 		storeResult: storeEmbeddedRecord((report, offence) => ({
 			offences: upsertById(report.offences, offence),
 		})),
 	},
 	drawing: {
 		isVersioned: true,
-		send: (api, item) => api.inspections.saveDrawing(item.reportId, addVersion(item), item.id),
+		send: sendVersioned((api, item, drawing) =>
+			api.inspections.saveDrawing(item.reportId, drawing, item.id),
+		),
 		storeResult: storeEmbeddedRecord((report, drawing) => ({ drawing })),
 	},
 	// A photo or a video is complete once its file is uploaded.
 	media: {},
 	mediaRemoval: {
-		send: (api, item) => api.media.deleteMedia(item.recordId, item.id),
+		send: (api, item) =>
+			api.media.deleteMedia(item.recordId, item.id).catch((error) => {
+				if (error.code !== "not_found") throw error;
+				// The file is already gone, unless its whole report is hidden.
+				return api.reports.getReport(item.reportId);
+			}),
 		storeResult: storeReport,
 	},
 	notice: {
+		isVisit: true,
 		send: (api, item) => api.inspections.placeNotice(item.reportId, item.payload, item.id),
 		storeResult: storeReport,
 	},
 	reinspection: {
+		isVisit: true,
 		send: (api, item) => api.inspections.recordReinspection(item.reportId, item.payload, item.id),
 		storeResult: storeReport,
 	},

@@ -1,4 +1,5 @@
 import { getRecordKey } from "../../domain/records";
+import { groupRecords } from "../../utils/objects";
 import { ITEM_TYPES } from "./itemTypes";
 
 export function isSameRecord(item, otherItem) {
@@ -11,26 +12,34 @@ export function getLane(item) {
 	return item.files.length > 0 ? "image" : "json";
 }
 
-function isSameQueue(item, otherItem) {
-	return item.operationId
-		? item.operationId === otherItem.operationId
-		: item.reportId === otherItem.reportId;
+function getQueueId(item) {
+	return item.operationId ?? item.reportId;
 }
 
 function isBlockedBy(item, earlierItem) {
-	if (!isSameQueue(item, earlierItem)) return false;
 	if (ITEM_TYPES[item.type].endsEditing || isSameRecord(item, earlierItem)) return true;
+	if (item.type === "mediaRemoval" && item.recordId === earlierItem.recordId) return true;
 	// A stopped item or a long upload must not keep the rest of the visit on the phone.
 	return earlierItem.state === "pending" && getLane(earlierItem) !== "video";
 }
 
+function isSendable(item, index, queue) {
+	return (
+		item.state === "pending" &&
+		!queue.some((otherItem, otherIndex) => otherIndex < index && isBlockedBy(item, otherItem))
+	);
+}
+
 /** Returns the pending items that wait for no earlier item. `items` is in send order. */
 export function listSendableItems(items) {
-	return items.filter(
-		(item, index) =>
-			item.state === "pending" &&
-			!items.slice(0, index).some((earlierItem) => isBlockedBy(item, earlierItem)),
-	);
+	return [...groupRecords(items, getQueueId).values()].flatMap((queue) => queue.filter(isSendable));
+}
+
+/** Whether `laterItem` leaves nothing of `item` for the user to decide if the server refuses it. */
+export function isSupersededBy(item, laterItem) {
+	return ITEM_TYPES[item.type].isVersioned
+		? isSameRecord(item, laterItem)
+		: item.type === "media" && laterItem.recordId === item.recordId;
 }
 
 /**
@@ -38,8 +47,15 @@ export function listSendableItems(items) {
  * An attempted item that is still pending may have been applied, so it is never replaced.
  */
 export function findReplacedItem(items, newItem) {
-	const stoppedItem = items.find((item) => item.state !== "pending" && isSameRecord(item, newItem));
+	const { endsEditing, isVisit } = ITEM_TYPES[newItem.type];
+	const queue = items.filter((item) => getQueueId(item) === getQueueId(newItem));
+	const stoppedItem = queue.find(
+		(item) =>
+			item.state !== "pending" &&
+			(isSameRecord(item, newItem) || (endsEditing && ITEM_TYPES[item.type].endsEditing)),
+	);
 	if (stoppedItem) return stoppedItem;
-	const lastItem = items.filter((item) => isSameQueue(newItem, item)).pop();
-	return lastItem?.attempts === 0 && isSameRecord(lastItem, newItem) ? lastItem : undefined;
+	const lastItem = queue.at(-1);
+	const isReplaceable = !isVisit && lastItem?.attempts === 0 && isSameRecord(lastItem, newItem);
+	return isReplaceable ? lastItem : undefined;
 }

@@ -1,14 +1,16 @@
 import { getRecordKey } from "../../domain/records";
 import { createMutex } from "../../utils/concurrency";
+import { groupRecords, hasSameElements } from "../../utils/objects";
 import { createCollection } from "../store/collection";
 import { ITEM_TYPES } from "./itemTypes";
-import { findReplacedItem, isSameRecord } from "./ordering";
+import { findReplacedItem, isSameRecord, isSupersededBy } from "./ordering";
 
 const NO_ITEMS = [];
-const INITIAL_STATE = { state: "pending", attempts: 0, lastError: null };
 
-function hasSameElements(list, otherList) {
-	return list.length === otherList.length && list.every((item, index) => item === otherList[index]);
+/** A restored database may lack a file that was uploaded, and uploading it again is idempotent. */
+function resetItem(item) {
+	const files = item.files.map((file) => ({ ...file, uploaded: false }));
+	return { ...item, files, state: "pending", lastError: null };
 }
 
 function describeError({ code = "unexpected_error", message, fieldErrors, currentRecord }) {
@@ -17,7 +19,7 @@ function describeError({ code = "unexpected_error", message, fieldErrors, curren
 
 /** The persistent queue of user actions. `sender.js` delivers it. */
 export function createOutbox({ storage, userId, createId, store, drafts, mediaFiles }) {
-	const collection = createCollection({ storage, userId, name: "outbox" });
+	const collection = createCollection({ storage, userId, name: "outbox", idField: "storageId" });
 	const runExclusive = createMutex();
 	let index = { records: null, items: NO_ITEMS, itemsByReportId: new Map() };
 
@@ -25,16 +27,12 @@ export function createOutbox({ storage, userId, createId, store, drafts, mediaFi
 	function getIndex() {
 		const records = collection.listRecords();
 		if (index.records === records) return index;
-		// A replaced item outlives its replacement if the app is killed between the two writes.
-		const replacedIds = new Set(records.map((item) => item.replacedId));
-		const items = records
-			.filter((item) => !replacedIds.has(item.id))
-			.sort((a, b) => a.sequence - b.sequence);
-		const itemsByReportId = new Map();
-		for (const reportId of new Set(items.map((item) => item.reportId))) {
-			const previous = index.itemsByReportId.get(reportId) ?? NO_ITEMS;
-			const current = items.filter((item) => item.reportId === reportId);
-			itemsByReportId.set(reportId, hasSameElements(previous, current) ? previous : current);
+		const items = [...records].sort((a, b) => a.sequence - b.sequence);
+		const itemsByReportId = groupRecords(items, (item) => item.reportId);
+		for (const [reportId, previousItems] of index.itemsByReportId) {
+			if (hasSameElements(previousItems, itemsByReportId.get(reportId) ?? NO_ITEMS)) {
+				itemsByReportId.set(reportId, previousItems);
+			}
 		}
 		index = { records, items, itemsByReportId };
 		return index;
@@ -42,9 +40,13 @@ export function createOutbox({ storage, userId, createId, store, drafts, mediaFi
 
 	const listItems = () => getIndex().items;
 	const getItem = (itemId) => listItems().find(({ id }) => id === itemId) ?? null;
-	const getNextSequence = () => (listItems().at(-1)?.sequence ?? 0) + 1;
-	const listFollowers = (item) =>
-		listItems().filter((other) => other.sequence > item.sequence && isSameRecord(other, item));
+	const listLaterItems = (item) => listItems().filter(({ sequence }) => sequence > item.sequence);
+
+	/** An item that is queued again keeps its turn, unless it has to follow every other. */
+	function chooseSequence(item, previousItem) {
+		if (previousItem && !ITEM_TYPES[item.type].endsEditing) return previousItem.sequence;
+		return (listItems().at(-1)?.sequence ?? 0) + 1;
+	}
 
 	function describeSubject(reportId) {
 		const report = store.reports.getRecord(reportId);
@@ -54,19 +56,26 @@ export function createOutbox({ storage, userId, createId, store, drafts, mediaFi
 	}
 
 	async function removeItem(item) {
-		await collection.removeRecords([item.replacedId, item.id]);
+		await collection.removeRecords([item.storageId]);
 		await mediaFiles.deleteUnusedFiles(item.files, listItems());
 	}
 
 	async function insertItem(item, replacedItem) {
-		const keepsTurn = replacedItem && !ITEM_TYPES[item.type].endsEditing;
-		const sequence = keepsTurn ? replacedItem.sequence : getNextSequence();
-		const newItem = { ...item, ...INITIAL_STATE, id: createId(), sequence };
-		if (replacedItem) await collection.removeRecords([replacedItem.replacedId]);
-		await collection.putRecords([{ ...newItem, replacedId: replacedItem?.id }]);
-		// The new item is stored, so a failed removal is not a failed save; `getIndex` hides the rest.
-		if (replacedItem) await removeItem(replacedItem).catch(() => {});
-		return newItem;
+		const id = createId();
+		const newItem = {
+			...resetItem(item),
+			id,
+			storageId: replacedItem?.storageId ?? id,
+			sequence: chooseSequence(item, replacedItem),
+			attempts: 0,
+		};
+		try {
+			await collection.putRecords([newItem]);
+			return newItem;
+		} finally {
+			const candidates = [...item.files, ...(replacedItem?.files ?? [])];
+			await mediaFiles.deleteUnusedFiles(candidates, listItems());
+		}
 	}
 
 	/** Runs `task` on the item's current state, unless it was discarded or replaced meanwhile. */
@@ -111,9 +120,12 @@ export function createOutbox({ storage, userId, createId, store, drafts, mediaFi
 			});
 		},
 
-		/** Queues a failed item again. The server stored no result for it, so it gets a new id. */
+		/** Queues a failed item again. It keeps its id: an attempt before the refusal may have applied. */
 		retryItem: (itemId) =>
-			changeItem(itemId, (item) => (item.state === "failed" ? insertItem(item, item) : item)),
+			changeItem(itemId, (item) => {
+				if (item.state !== "failed") return item;
+				return updateItem(resetItem(item), { sequence: chooseSequence(item, item) });
+			}),
 
 		/** Queues the user's choice of values on top of the server copy that caused the conflict. */
 		resolveConflict: (itemId, payload) =>
@@ -141,25 +153,27 @@ export function createOutbox({ storage, userId, createId, store, drafts, mediaFi
 
 		recordRefusal: (itemId, error) =>
 			changeItem(itemId, (item) => {
-				// A later save of the record holds all of this one's values, and gets its own answer.
-				const isSuperseded = ITEM_TYPES[item.type].isVersioned && listFollowers(item).length > 0;
-				if (isSuperseded) return removeItem(item);
+				if (listLaterItems(item).some((laterItem) => isSupersededBy(item, laterItem))) {
+					return removeItem(item);
+				}
 				const isConflict = error.code === "version_conflict" && error.currentRecord;
 				const state = isConflict ? "conflict" : "failed";
 				return updateItem(item, { state, lastError: describeError(error) });
 			}),
 
-		/** Removes `sentItem` last: after a crash its replay returns `result` and this runs again. */
-		acknowledgeItem: (sentItem, result) =>
-			runExclusive(async () => {
-				if (ITEM_TYPES[sentItem.type].isVersioned) {
-					const derivedItems = listFollowers(sentItem).filter(
-						(item) => item.base?.version === sentItem.base?.version,
-					);
-					await collection.putRecords(derivedItems.map((item) => ({ ...item, base: result })));
-					await drafts.rebase(getRecordKey(sentItem), sentItem.base, result);
-				}
-				await removeItem(sentItem);
+		/** Rebases before the removal: after a kill, the replay returns `result` and this runs again. */
+		acknowledgeItem: (itemId, result) =>
+			changeItem(itemId, async (item) => {
+				if (!ITEM_TYPES[item.type].isVersioned) return removeItem(item);
+				const derivedItems = listLaterItems(item).filter(
+					(other) => isSameRecord(other, item) && other.base?.version === item.base?.version,
+				);
+				const rebaseForm = () => drafts.rebase(getRecordKey(item), item.base, result);
+				await collection.putRecords(derivedItems.map((other) => ({ ...other, base: result })));
+				await rebaseForm();
+				await removeItem(item);
+				// A form that opened during the removal took the item's base.
+				await rebaseForm();
 			}),
 
 		clear: () => runExclusive(collection.clearRecords),

@@ -11,16 +11,17 @@ const MAX_CONCURRENT_SENDS = { json: 4, image: 2, video: 1 };
 export function createSender({ api, store, outbox, mediaFiles, signal, onResponse }) {
 	/** Upload progress from 0 to 1, by the id of each item that is being sent. */
 	const progress = createObservable({});
-	const activeItems = new Map();
+	const attemptsByItemId = new Map();
 	const retries = new Map();
 	let isConnected = false;
 
-	async function uploadFiles(item) {
+	async function uploadFiles(item, discardSignal) {
 		for (const file of item.files.filter(({ uploaded }) => !uploaded)) {
 			const media = await api.media.uploadMedia({
 				...file,
 				reportId: item.reportId,
 				uri: mediaFiles.getUri(file.path),
+				signal: discardSignal,
 				onProgress: (fraction) => progress.update({ [item.id]: fraction }),
 			});
 			await mediaFiles.cacheUploadedFile(file);
@@ -29,13 +30,14 @@ export function createSender({ api, store, outbox, mediaFiles, signal, onRespons
 		}
 	}
 
-	async function deliverItem(item) {
+	async function deliverItem(item, discardSignal) {
 		const { send, storeResult } = ITEM_TYPES[item.type];
 		try {
-			await uploadFiles(item);
+			await uploadFiles(item, discardSignal);
+			if (discardSignal.aborted) return;
 			const result = await send?.(api, item);
 			await storeResult?.(store, item, result);
-			await outbox.acknowledgeItem(item, result);
+			await outbox.acknowledgeItem(item.id, result);
 		} catch (error) {
 			if (!isRefusal(error)) throw error;
 			await outbox.recordRefusal(item.id, error);
@@ -60,35 +62,42 @@ export function createSender({ api, store, outbox, mediaFiles, signal, onRespons
 
 	async function attemptItem(queuedItem) {
 		const { id } = queuedItem;
-		activeItems.set(id, queuedItem);
+		const controller = new AbortController();
+		attemptsByItemId.set(id, { lane: getLane(queuedItem), controller });
 		progress.update({ [id]: 0 });
 		try {
 			const item = await outbox.beginAttempt(id);
-			if (item) await deliverItem(item);
+			if (item) await deliverItem(item, controller.signal);
 			retries.delete(id);
 		} catch (error) {
-			if (signal.aborted) return;
+			if (signal.aborted || controller.signal.aborted) return;
 			scheduleRetry(id);
 			// The error is only shown to the user; the retry does not depend on storing it.
 			await outbox.recordRetryableError(id, error).catch(() => {});
 		} finally {
-			activeItems.delete(id);
+			attemptsByItemId.delete(id);
 			progress.update({ [id]: undefined });
 			sendItems();
 		}
 	}
 
 	function hasFreeSlot(lane) {
-		const activeCount = [...activeItems.values()].filter((item) => getLane(item) === lane).length;
-		return activeCount < MAX_CONCURRENT_SENDS[lane];
+		const attempts = [...attemptsByItemId.values()].filter((attempt) => attempt.lane === lane);
+		return attempts.length < MAX_CONCURRENT_SENDS[lane];
 	}
 
 	function sendItems() {
 		if (!isConnected || signal.aborted) return;
 		for (const item of listSendableItems(outbox.listItems())) {
-			const isWaiting = activeItems.has(item.id) || retries.get(item.id)?.timer;
+			const isWaiting = attemptsByItemId.has(item.id) || retries.get(item.id)?.timer;
 			if (!isWaiting && hasFreeSlot(getLane(item))) attemptItem(item);
 		}
+	}
+
+	function abortDiscardedUploads() {
+		attemptsByItemId.forEach(({ controller }, itemId) => {
+			if (!outbox.getItem(itemId)) controller.abort();
+		});
 	}
 
 	function retryNow() {
@@ -96,6 +105,7 @@ export function createSender({ api, store, outbox, mediaFiles, signal, onRespons
 		sendItems();
 	}
 
+	outbox.subscribe(abortDiscardedUploads);
 	outbox.subscribe(sendItems);
 	signal.addEventListener("abort", cancelRetries);
 

@@ -1,3 +1,5 @@
+import { isRefusal, NetworkError } from "../errors";
+
 const ACCESS_TOKEN_KEY = "kerbline.accessToken";
 const REFRESH_TOKEN_KEY = "kerbline.refreshToken";
 
@@ -34,7 +36,8 @@ export function createCredentials({ secureStore, publicApi, initialTokens, signa
 			await replaceTokens(await publicApi.auth.refreshTokens(tokens.refreshToken));
 		} catch (error) {
 			if (error.status === 401 && !signal.aborted) onRejected(error.code);
-			throw error;
+			// The caller's own request was not refused, so its outbox item must be retried.
+			throw isRefusal(error) ? new NetworkError(error) : error;
 		} finally {
 			activeRefresh = null;
 		}

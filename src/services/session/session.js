@@ -23,7 +23,11 @@ export function createSession({ adapters, location }) {
 	function createConnection(initialTokens) {
 		const controller = new AbortController();
 		const { signal } = controller;
-		const onRejected = (endReason) => endSession({ keepsEdits: true, endReason });
+		// A sign-in may replace this session before the task runs. The next launch ends a failed erase.
+		const onRejected = (endReason) =>
+			runExclusive(() => signal.aborted || closeSession({ keepsEdits: true, endReason })).catch(
+				() => {},
+			);
 		const credentials = createCredentials({
 			secureStore,
 			publicApi,
@@ -39,11 +43,18 @@ export function createSession({ adapters, location }) {
 		if (user.areaId) workspace.start();
 	}
 
-	async function activateConnection(newConnection, user) {
-		const { api, controller } = newConnection;
-		connection = newConnection;
-		const options = { adapters, api, location, userId: user.id, signal: controller.signal };
-		publishUser(user, await openWorkspace({ ...options, refreshUser }));
+	function connectWorkspace(tokens, user) {
+		connection = createConnection(tokens);
+		const { api, controller } = connection;
+		const { signal } = controller;
+		return openWorkspace({ adapters, api, location, userId: user.id, signal, refreshUser });
+	}
+
+	/** Never refreshes, because a refresh would store `tokens` beside the previous cached user. */
+	function fetchTokenOwner({ accessToken }) {
+		const getAccessToken = () => accessToken;
+		const credentials = { getAccessToken, refreshAccessToken: getAccessToken };
+		return createApi({ adapters, credentials }).auth.getCurrentUser();
 	}
 
 	function setUser(user) {
@@ -59,16 +70,14 @@ export function createSession({ adapters, location }) {
 		await setUser(await connection.api.auth.getCurrentUser());
 	}
 
-	async function closeSession({ keepsEdits, endReason = null }) {
-		const { workspace } = state.get();
+	/** A cached user without tokens marks a sign-out that was interrupted; `restore` completes it. */
+	async function closeSession({ workspace = state.get().workspace, keepsEdits, endReason = null }) {
 		connection?.controller.abort();
 		state.update({ ...SIGNED_OUT_STATE, endReason });
+		await deleteTokens(secureStore);
 		await workspace?.eraseData({ keepsEdits });
 		await storage.removeItem(CACHED_USER_KEY);
-		await deleteTokens(secureStore);
 	}
-
-	const endSession = (options) => runExclusive(() => closeSession(options));
 
 	return {
 		state,
@@ -82,9 +91,11 @@ export function createSession({ adapters, location }) {
 			runExclusive(async () => {
 				try {
 					const user = JSON.parse(await storage.getItem(CACHED_USER_KEY));
-					const tokens = user && (await loadTokens(secureStore));
-					if (!tokens) return state.update(SIGNED_OUT_STATE);
-					await activateConnection(createConnection(tokens), user);
+					if (!user) return state.update(SIGNED_OUT_STATE);
+					const tokens = await loadTokens(secureStore);
+					const workspace = await connectWorkspace(tokens, user);
+					if (!tokens) return await closeSession({ workspace, keepsEdits: true });
+					publishUser(user, workspace);
 					// Offline, the cached user stays in use.
 					refreshUser().catch(() => {});
 				} catch {
@@ -95,19 +106,18 @@ export function createSession({ adapters, location }) {
 		/** Starts a session with the tokens from a login, an accepted invite or a password reset. */
 		begin: (tokens) =>
 			runExclusive(async () => {
-				const newConnection = createConnection(tokens);
-				const user = await newConnection.api.auth.getCurrentUser();
+				const user = await fetchTokenOwner(tokens);
 				// The cached user is removed first and written last, so it always matches the tokens.
 				await closeSession({ keepsEdits: true });
 				await saveTokens(secureStore, tokens).catch(throwStorageError);
 				await storage.setItem(CACHED_USER_KEY, JSON.stringify(user)).catch(throwStorageError);
-				await activateConnection(newConnection, user);
+				publishUser(user, await connectWorkspace(tokens, user));
 			}),
 
 		signOut({ keepsEdits }) {
 			// Signing out works offline. The token is deleted here and then expires on the server.
 			publicApi.auth.logOut(connection.credentials.getRefreshToken()).catch(() => {});
-			return endSession({ keepsEdits });
+			return runExclusive(() => closeSession({ keepsEdits }));
 		},
 
 		/** Stops all background work and keeps the stored session. */

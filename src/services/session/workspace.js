@@ -66,12 +66,13 @@ export async function openWorkspace({ adapters, api, location, userId, signal, r
 		},
 
 		async eraseData({ keepsEdits }) {
+			if (!keepsEdits) {
+				await outbox.clear();
+				await drafts.clear();
+				await mediaFiles.clearUnsentFiles();
+			}
 			await store.clear();
 			await mediaFiles.clearCache();
-			if (keepsEdits) return;
-			await outbox.clear();
-			await drafts.clear();
-			await mediaFiles.clearUnsentFiles();
 		},
 	};
 }

@@ -5,8 +5,9 @@ import { getCollectionPrefix } from "./keys";
 /**
  * One user's records of one kind, in memory and under one storage key each.
  * Memory changes only after storage has, so nothing looks saved that is not.
+ * `idField` names the field that identifies a record in both.
  */
-export function createCollection({ storage, userId, name }) {
+export function createCollection({ storage, userId, name, idField = "id" }) {
 	const prefix = getCollectionPrefix(userId, name);
 	const { subscribe, emit } = createEmitter();
 	const recordsById = new Map();
@@ -36,17 +37,18 @@ export function createCollection({ storage, userId, name }) {
 		async loadRecords(allKeys) {
 			const keys = allKeys.filter((key) => key.startsWith(prefix));
 			for (const [, json] of keys.length > 0 ? await storage.multiGet(keys) : []) {
+				// On iOS, a kill during a removal can leave a key without its value.
 				const record = JSON.parse(json);
-				recordsById.set(record.id, record);
+				if (record) recordsById.set(record[idField], record);
 			}
 			publishChange();
 		},
 
 		async putRecords(records) {
 			if (records.length === 0) return;
-			const entries = records.map((record) => [prefix + record.id, JSON.stringify(record)]);
+			const entries = records.map((record) => [prefix + record[idField], JSON.stringify(record)]);
 			await storage.multiSet(entries).catch(throwStorageError);
-			records.forEach((record) => recordsById.set(record.id, record));
+			records.forEach((record) => recordsById.set(record[idField], record));
 			publishChange();
 		},
 	};

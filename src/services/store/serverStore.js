@@ -2,6 +2,8 @@ import { isWithinRetention } from "../../domain/statuses";
 import { createMutex } from "../../utils/concurrency";
 import { createCollection } from "./collection";
 
+const SYNC_TIME_PRECISION_MS = 60000;
+
 function isNewer(record, storedRecord) {
 	if (!storedRecord) return true;
 	return storedRecord.isPartial
@@ -39,6 +41,19 @@ export function createServerStore({ storage, userId, signal }) {
 		await reports.removeRecords(ids);
 	}
 
+	async function saveSyncPosition({ cursor, hasMore }) {
+		const previous = getSingleton("syncPosition");
+		const isRecent = Date.now() - Date.parse(previous?.syncedAt) < SYNC_TIME_PRECISION_MS;
+		// An empty poll writes nothing: on iOS each small write rewrites the index of every key.
+		if (cursor === previous?.cursor && isRecent) return;
+		const value = {
+			cursor,
+			isComplete: Boolean(previous?.isComplete) || !hasMore,
+			syncedAt: hasMore ? (previous?.syncedAt ?? null) : new Date().toISOString(),
+		};
+		await singletons.putRecords([{ id: "syncPosition", value }]);
+	}
+
 	return {
 		reports,
 		operations,
@@ -50,6 +65,9 @@ export function createServerStore({ storage, userId, signal }) {
 
 		load: (allKeys) => Promise.all(collections.map((item) => item.loadRecords(allKeys))),
 		putReport: (report) => write(() => putNewer(reports, [report])),
+		/** Unlike `putReport`, it cannot bring back a report that a delta has removed meanwhile. */
+		updateReport: (report) =>
+			write(() => putNewer(reports, reports.getRecord(report.id) ? [report] : [])),
 		putOperation: (operation) => write(() => putNewer(operations, [operation])),
 		putArea: (area) => write(() => singletons.putRecords([{ id: "area", value: area }])),
 		putHistory: (history) => write(() => histories.putRecords([history])),
@@ -71,13 +89,7 @@ export function createServerStore({ storage, userId, signal }) {
 				await putNewer(reports, delta.reports);
 				await removeReports(delta.removedIds);
 				await putNewer(operations, delta.operations);
-				const previous = getSingleton("syncPosition");
-				const value = {
-					cursor: delta.cursor,
-					isComplete: Boolean(previous?.isComplete) || !delta.hasMore,
-					syncedAt: delta.hasMore ? (previous?.syncedAt ?? null) : new Date().toISOString(),
-				};
-				await singletons.putRecords([{ id: "syncPosition", value }]);
+				await saveSyncPosition(delta);
 			}),
 
 		pruneEndedRecords: () =>

@@ -14,6 +14,7 @@ export function createSyncEngine({ api, store, mediaFiles, signal, refreshUser, 
 	});
 	let isInForeground = true;
 	let stopEventStream = null;
+	let pollTimer = null;
 
 	async function pullPages() {
 		let delta;
@@ -26,16 +27,24 @@ export function createSyncEngine({ api, store, mediaFiles, signal, refreshUser, 
 		} while (delta.hasMore);
 	}
 
+	/** Records without a cursor are of unknown age and role, so a first sync starts without any. */
+	async function pullFromStart() {
+		await refreshUser();
+		await store.clear();
+		await mediaFiles.clearCache();
+		await pullPages();
+	}
+
 	async function pullChanges() {
+		if (!store.getSyncPosition()) return pullFromStart();
 		try {
 			await pullPages();
 		} catch (error) {
-			if (error.code !== "cursor_expired") throw error;
-			// The role or the area changed, or the database was restored.
-			await refreshUser();
-			await store.clear();
-			await mediaFiles.clearCache();
-			await pullPages();
+			// 410: the role or the area changed, or the database was restored. 403: there is no area.
+			if (error.status !== 410 && error.status !== 403) throw error;
+			await pullFromStart();
+			// A stream follows the area that the user had when it opened.
+			restartUpdates();
 		}
 	}
 
@@ -53,10 +62,17 @@ export function createSyncEngine({ api, store, mediaFiles, signal, refreshUser, 
 		}
 	});
 
+	function pollIfNeeded() {
+		const { isLive, error } = state.get();
+		if (!isLive || error) requestSync();
+	}
+
 	function restartUpdates() {
+		clearInterval(pollTimer);
 		stopEventStream?.();
 		stopEventStream = null;
 		if (signal.aborted || !isInForeground || !state.get().isConnected) return;
+		pollTimer = setInterval(pollIfNeeded, POLL_INTERVAL_MS);
 		stopEventStream = startEventStream({
 			api,
 			onChange: requestSync,
@@ -65,15 +81,7 @@ export function createSyncEngine({ api, store, mediaFiles, signal, refreshUser, 
 		requestSync();
 	}
 
-	const pollTimer = setInterval(() => {
-		const { isLive, error } = state.get();
-		if (isInForeground && (!isLive || error)) requestSync();
-	}, POLL_INTERVAL_MS);
-
-	signal.addEventListener("abort", () => {
-		clearInterval(pollTimer);
-		restartUpdates();
-	});
+	signal.addEventListener("abort", restartUpdates);
 
 	return {
 		state,
