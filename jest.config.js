@@ -46,5 +46,11 @@ module.exports = {
 		},
 		createAcceptanceProject("ios"),
 		createAcceptanceProject("android"),
+		{
+			...createAcceptanceProject("ios"),
+			displayName: "sync",
+			testMatch: ["<rootDir>/tests/sync/**/*.test.js"],
+			setupFilesAfterEnv: ["<rootDir>/tests/support/jest/setupSync.js"],
+		},
 	],
 };

@@ -13,7 +13,7 @@ const PNG_URI =
 const getSampleUri = (name) =>
 	pathToFileURL(path.join(__dirname, "../../dev/fakes/photos", name)).href;
 
-const nodeHost = {
+export const nodeHost = {
 	photos: [1, 2, 3].map((number) => ({
 		...SAMPLE_PHOTO_FIELDS,
 		uri: getSampleUri(`vehicle-${number}.jpg`),

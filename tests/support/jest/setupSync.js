@@ -1,0 +1,3 @@
+import { terminateClients } from "../syncClient";
+
+afterEach(terminateClients);
