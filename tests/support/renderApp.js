@@ -39,7 +39,7 @@ export async function submitSignInForm({ email, password }) {
 
 export async function signIn(user) {
 	await submitSignInForm(user);
-	await waitFor(() => expect(screen.queryByLabelText("Password")).toBeNull());
+	await waitFor(() => expect(screen.queryByLabelText("Password")).not.toBeOnTheScreen());
 }
 
 /** Launches the app, signs in as `user` and returns the device. */
