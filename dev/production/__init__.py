@@ -1,0 +1,1 @@
+"""Runs the production server on loopback, with a PostgreSQL cluster of its own."""
