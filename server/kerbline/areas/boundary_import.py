@@ -2,12 +2,12 @@
 
 import json
 from collections.abc import Iterator
-from typing import Any
+from typing import Annotated, Any
 
 import shapely
-from pydantic import FiniteFloat, TypeAdapter, ValidationError
+from pydantic import FailFast, FiniteFloat, TypeAdapter, ValidationError
 
-from kerbline.areas.geometry import Ring, check_boundary_size, convert_to_ring
+from kerbline.areas.geometry import MAX_VERTEX_COUNT, Ring, check_boundary_size, convert_to_ring
 from kerbline.areas.schemas import BoundaryRings
 from kerbline.core.errors import InvalidFieldError
 
@@ -15,12 +15,29 @@ from kerbline.core.errors import InvalidFieldError
 COORDINATE_DECIMALS = 7
 # In degrees, about 0.5 m. An enclosed gap of a lower mean width is a digitising error.
 SLIVER_WIDTH = 0.000005
+# Each position is a JSON array. The margin is for the lines and points that are ignored.
+MAX_CONTAINER_COUNT = 4 * MAX_VERTEX_COUNT
 
-PolygonCoordinates = list[list[list[FiniteFloat]]]
-MULTIPOLYGON_ADAPTER = TypeAdapter(list[PolygonCoordinates])
+Position = Annotated[list[FiniteFloat], FailFast()]
+RingCoordinates = Annotated[list[Position], FailFast()]
+PolygonCoordinates = Annotated[list[RingCoordinates], FailFast()]
+MULTIPOLYGON_ADAPTER = TypeAdapter[list[PolygonCoordinates]](
+    Annotated[list[PolygonCoordinates], FailFast()]
+)
+
+
+def check_container_count(content: bytes) -> None:
+    """Parsing a file far past the vertex limit would take seconds and hundreds of megabytes."""
+    if (container_count := content.count(b"[") + content.count(b"{")) > MAX_CONTAINER_COUNT:
+        detail = (
+            f"file has {container_count} positions and objects; maximum is {MAX_CONTAINER_COUNT}, "
+            f"with {MAX_VERTEX_COUNT} boundary vertices"
+        )
+        raise InvalidFieldError("file", "too_many_vertices", detail)
 
 
 def parse_boundary_file(content: bytes) -> BoundaryRings:
+    check_container_count(content)
     try:
         document = json.loads(content)
         polygons = MULTIPOLYGON_ADAPTER.validate_python(list(find_polygon_coordinates(document)))

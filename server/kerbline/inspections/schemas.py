@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import Annotated, Literal, TypeVar
+from typing import Annotated, Any, Literal, TypeVar
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, Field, field_validator
+from pydantic import AfterValidator, FailFast, Field, field_validator
 from pydantic_core import PydanticCustomError
 
 from kerbline.core.schemas import (
@@ -44,7 +44,9 @@ class SheetFields(Schema):
     type: VehicleType = VehicleType.CAR
     condition: VehicleCondition | None = None
     value_band: ValueBand | None = None
-    recovery_flags: Annotated[list[RecoveryFlag], AfterValidator(sort_choices)] = Field(default=[])
+    recovery_flags: Annotated[list[RecoveryFlag], FailFast(), AfterValidator(sort_choices)] = Field(
+        default=[]
+    )
     notes: FreeText = ""
 
 
@@ -67,7 +69,9 @@ class SavedSheetResponse(SheetResponse, ReportVersionMixin):
 class OffenceFields(Schema):
     type: OffenceType
     motive: FreeText = ""
-    conditions: Annotated[list[OffenceCondition], AfterValidator(sort_choices)] = Field(default=[])
+    conditions: Annotated[list[OffenceCondition], FailFast(), AfterValidator(sort_choices)] = Field(
+        default=[]
+    )
     lat: Latitude
     lng: Longitude
     observed_at: Instant
@@ -98,23 +102,33 @@ class Stroke(Schema):
     width: Annotated[int, Field(ge=1, le=100, description="Thousandths of the canvas width.")]
     points: Annotated[
         list[tuple[UnitCoordinate, UnitCoordinate]],
+        FailFast(),
         Field(min_length=1, description="[x, y] as fractions of the canvas width and height."),
     ]
 
 
+def count_points(stroke: Any) -> int:
+    """`stroke` is not validated yet."""
+    match stroke:
+        case {"points": list(points)} | Stroke(points=points):
+            return len(points)
+    return 0
+
+
 class DrawingFields(Schema):
     vehicle_type: VehicleType = VehicleType.CAR
-    strokes: list[Stroke]
+    strokes: Annotated[list[Stroke], FailFast()]
     image_id: UUID
 
 
 class DrawingRequest(DrawingFields):
     version: Version = Field(description="The version that was edited; 0 creates the drawing.")
 
-    @field_validator("strokes")
+    @field_validator("strokes", mode="before")
     @classmethod
-    def check_point_count(cls, strokes: list[Stroke]) -> list[Stroke]:
-        point_count = sum(len(stroke.points) for stroke in strokes)
+    def check_point_count(cls, strokes: Any) -> Any:
+        """Runs first, because validating far too many points would block the event loop."""
+        point_count = sum(map(count_points, strokes)) if isinstance(strokes, list) else 0
         if point_count > MAX_DRAWING_POINT_COUNT:
             raise PydanticCustomError(
                 "too_many_points",

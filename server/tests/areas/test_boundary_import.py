@@ -133,3 +133,11 @@ async def test_admin_without_an_area_can_import(create_client):
 
 async def test_agent_cannot_import(agent):
     assert (await post_file(agent, SQUARE)).status_code == 403
+
+
+async def test_file_far_past_the_vertex_limit_is_refused_before_it_is_parsed(admin):
+    truncated_content = b"[" + b"[0,0]," * 500_000
+
+    response = await post_file(admin, truncated_content)
+
+    assert response.json()["fieldErrors"] == [{"field": "file", "code": "too_many_vertices"}]
