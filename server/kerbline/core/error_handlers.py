@@ -14,7 +14,9 @@ from kerbline.core.errors import (
     InternalError,
     PayloadTooLargeError,
     ServiceUnavailableError,
+    StorageFullError,
     ValidationFailedError,
+    is_volume_full_error,
 )
 from kerbline.core.logs import current_request_id
 from kerbline.core.request_logging import REQUEST_ID_HEADER
@@ -47,6 +49,11 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_api_error(request: Request, error: ApiError) -> Response:
         return create_error_response(error)
 
+    @app.exception_handler(StorageFullError)
+    async def handle_storage_full_error(request: Request, error: StorageFullError) -> Response:
+        logger.error("Upload refused: %s", error)
+        return create_error_response(error)
+
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
         return create_error_response(convert_validation_error(error))
@@ -55,6 +62,10 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_exception(request: Request, error: HTTPException) -> Response:
         if error.status_code == PayloadTooLargeError.status_code:
             return create_error_response(PayloadTooLargeError(error.detail))
+        # FastAPI reports any failure to spool an upload as a 400, which the app would not retry.
+        if is_volume_full_error(error.__cause__):
+            detail = "the volume of the temporary directory is full"
+            return await handle_storage_full_error(request, StorageFullError(detail))
         code = HTTPStatus(error.status_code).name.lower()
         return JSONResponse(
             {"code": code, "detail": error.detail}, error.status_code, error.headers

@@ -1,3 +1,4 @@
+import errno
 from collections.abc import Sequence
 from typing import Any, ClassVar
 
@@ -103,6 +104,15 @@ class InternalError(ApiError):
 class ServiceUnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"
+
+
+class StorageFullError(ApiError):
+    status_code = 507
+    code = "storage_full"
+
+
+def is_volume_full_error(error: BaseException | None) -> bool:
+    return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT)
 
 
 def describe_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:

@@ -1,11 +1,6 @@
-from kerbline.core.errors import ApiError, InvalidFieldError
+from kerbline.core.errors import InvalidFieldError
 
 
 class InvalidFileError(InvalidFieldError):
     def __init__(self, code: str, detail: str) -> None:
         super().__init__("file", code, detail)
-
-
-class StorageFullError(ApiError):
-    status_code = 507
-    code = "storage_full"

@@ -7,10 +7,14 @@ from fastapi.responses import FileResponse
 
 from kerbline.areas.context import AreaContext, begin_area_write
 from kerbline.areas.dependencies import AgentWrite, MemberContext, RequestIdempotency, require_role
-from kerbline.core.errors import InvalidStatusError, NotFoundError, describe_errors
+from kerbline.core.errors import (
+    InvalidStatusError,
+    NotFoundError,
+    StorageFullError,
+    describe_errors,
+)
 from kerbline.core.resources import AppResources
 from kerbline.media import service
-from kerbline.media.errors import StorageFullError
 from kerbline.media.schemas import MediaRemoval, SavedMediaResponse, UploadRequest
 from kerbline.media.storage import get_file_path, get_thumbnail_path, store_file
 from kerbline.reports.schemas import ReportResponse

@@ -4,7 +4,6 @@ File names are generated here, so no upload can overwrite another. `jobs.py` del
 that no row refers to.
 """
 
-import errno
 import hashlib
 import io
 import os
@@ -17,9 +16,8 @@ from uuid import UUID, uuid4
 import anyio
 
 from kerbline.core.body_limits import MEGABYTE
-from kerbline.core.errors import PayloadTooLargeError
+from kerbline.core.errors import PayloadTooLargeError, StorageFullError, is_volume_full_error
 from kerbline.core.settings import Settings
-from kerbline.media.errors import StorageFullError
 from kerbline.media.images import normalize_image
 from kerbline.media.models import MediaKind
 from kerbline.media.videos import detect_video_type
@@ -67,7 +65,7 @@ def write_files(sources_by_path: dict[Path, BinaryIO]) -> None:
             sync_directory(path.parent)
             sync_directory(path.parent.parent)
     except OSError as error:
-        if error.errno not in (errno.ENOSPC, errno.EDQUOT):
+        if not is_volume_full_error(error):
             raise
         for path in sources_by_path:
             path.unlink(missing_ok=True)

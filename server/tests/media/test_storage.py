@@ -1,9 +1,11 @@
 import errno
 import hashlib
 import os
+from tempfile import SpooledTemporaryFile
 
 import pytest
 
+from kerbline.core.body_limits import MEGABYTE
 from kerbline.media import storage
 from kerbline.media.jobs import MIN_ORPHAN_AGE, delete_orphaned_files
 from kerbline.media.models import Media
@@ -94,3 +96,21 @@ async def test_job_keeps_recent_files_without_a_row(agent, resources, media_dire
     await delete_orphaned_files(resources)
 
     assert len(list_files(media_directory)) == 2
+
+
+async def test_upload_returns_507_when_the_temporary_directory_is_full(agent, monkeypatch):
+    report = await create_report(agent)
+    monkeypatch.setattr(SpooledTemporaryFile, "rollover", raise_no_space)
+
+    response = await post_media(agent, report, bytes(2 * MEGABYTE), kind="video")
+
+    assert read_error(response) == (507, "storage_full")
+
+
+async def test_full_volume_is_logged_as_an_error(agent, monkeypatch, caplog):
+    report = await create_report(agent)
+    monkeypatch.setattr(os, "fsync", raise_no_space)
+
+    await post_media(agent, report)
+
+    assert "ERROR" in [record.levelname for record in caplog.records]
