@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from zoneinfo import ZoneInfo
 
@@ -8,21 +9,42 @@ from kerbline.areas.service import get_area
 from kerbline.core.settings import Settings
 from kerbline.exports.case_sections import CaseFile, create_content
 from kerbline.exports.pdf_layout import render_document
+from kerbline.history.models import HistoryEvent
 from kerbline.history.service import list_events
+from kerbline.media.models import MediaKind, MediaPurpose
+from kerbline.media.schemas import MediaResponse
 from kerbline.media.storage import get_file_path
 from kerbline.reports.models import Report
+from kerbline.reports.schemas import ReportResponse
 from kerbline.reports.visibility import serialize_report
 
 # ReportLab's registered fonts are not thread-safe.
 rendering_limiter = anyio.CapacityLimiter(1)
 
 
+def list_evidence(report: ReportResponse, events: Sequence[HistoryEvent]) -> list[MediaResponse]:
+    """Omit each upload whose drawing, notice, recheck or outcome was never recorded."""
+    recorded_photo_ids = {event.details.get("photoId") for event in events}
+
+    def is_evidence(media: MediaResponse) -> bool:
+        if media.kind == MediaKind.DRAWING:
+            return report.drawing is not None and report.drawing.image_id == media.id
+        if media.purpose in (MediaPurpose.INSPECTION, MediaPurpose.CITIZEN):
+            return True
+        return str(media.id) in recorded_photo_ids
+
+    return [media for media in report.media if is_evidence(media)]
+
+
 async def create_case_file(settings: Settings, context: AreaContext, report: Report) -> bytes:
     area = await get_area(context)
     # The same functions as the JSON routes use, so an operator's copy omits the same content.
+    response = serialize_report(context, report)
+    events = await list_events(context, report.id)
+    response.media = list_evidence(response, events)
     case = CaseFile(
-        report=serialize_report(context, report),
-        events=await list_events(context, report.id),
+        report=response,
+        events=events,
         paths_by_media_id={item.id: get_file_path(settings, item.file_id) for item in report.media},
         digests_by_media_id={item.id: item.sha256 for item in report.media},
         area_name=area.name,

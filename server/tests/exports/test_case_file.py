@@ -15,7 +15,8 @@ from kerbline.media.storage import get_file_path, store_file
 from kerbline.reports.changes import record_change
 from kerbline.reports.models import Report
 from tests.support.report_rows import create_report_with_columns
-from tests.support.reports import create_report, post_offence, put_sheet
+from tests.support.reports import create_report, post_offence, put_sheet, read_json
+from tests.support.workflow import post_action, put_drawing, upload_drawing_image, upload_photo
 
 MULTILINGUAL_TEXT = "Łódź Đường İğde Οδός Πατησίων Вулиця Ґанок"
 CITIZEN_TEXTS = ["Signed Ann", "SR-4711", "Call Bob", "Citizen photo"]
@@ -164,3 +165,31 @@ async def test_operator_gets_404_before_approval(agent, operator):
     report = await create_report(agent)
 
     assert (await operator.get(f"/reports/{report['id']}/case-file")).status_code == 404
+
+
+@pytest.mark.parametrize("purpose", ["notice", "reinspection"])
+async def test_photo_that_no_record_refers_to_is_omitted(agent, purpose):
+    report = await create_report(agent)
+
+    await upload_photo(agent, report, purpose)
+
+    assert "File 1" not in await read_text(agent, report)
+
+
+async def test_drawing_image_that_was_never_saved_is_omitted(agent):
+    report = await create_report(agent)
+    read_json(await put_drawing(agent, report, await upload_drawing_image(agent, report)))
+
+    await upload_drawing_image(agent, report)
+
+    assert (await read_text(agent, report)).count("drawing, added") == 1
+
+
+async def test_photo_of_an_earlier_notice_is_kept(agent):
+    report = await create_report(agent)
+
+    for placed_at in ("2024-03-01T09:00:00Z", "2024-04-01T09:00:00Z"):
+        photo_id = await upload_photo(agent, report, "notice")
+        read_json(await post_action(agent, report, "notice", photoId=photo_id, placedAt=placed_at))
+
+    assert "File 2" in await read_text(agent, report)
