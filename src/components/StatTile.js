@@ -9,7 +9,7 @@ import { Row } from "./layout/Row";
 
 /** A headline figure. Put two side by side in a StatGrid. */
 export function StatTile({ icon, tone, value, unit, label, onPress }) {
-	const accessibleName = [`${label}:`, value, unit].join(" ").trim();
+	const accessibleName = [String(value), unit, label].filter(Boolean).join(" ");
 	return (
 		<Card
 			accessible

@@ -13,6 +13,7 @@ export const AREA_ERROR_MESSAGES = {
 };
 
 export const BOUNDARY_ERROR_MESSAGES = {
+	deletion_requested: "You have asked for your account to be deleted, so you can't create an area.",
 	self_intersection: "The boundary crosses itself. Move or delete points until no lines cross.",
 	too_few_vertices: "The boundary needs at least 3 different points.",
 	empty_boundary: "These points don't enclose an area. Move them apart.",

@@ -22,7 +22,7 @@ export const INVITE_STATE_OPTIONS = {
 			"The email hasn't gone out yet. Kerbline keeps trying. If this lasts, ask whoever runs your server to check its mail settings.",
 	},
 	failed: {
-		label: "Not delivered",
+		label: "Failed",
 		icon: "alert-circle",
 		tone: "error",
 		advice: "The mail server refused this address. If it is misspelt, revoke it and invite again.",

@@ -1,4 +1,3 @@
-import { isSameDay } from "date-fns/isSameDay";
 import { max as getLatestDate } from "date-fns/max";
 import { min as getEarliestDate } from "date-fns/min";
 import { parseISO } from "date-fns/parseISO";
@@ -23,12 +22,11 @@ import { DATE_RANGE_LABELS } from "../../messages/insights";
 export function ExportReportsScreen() {
 	const today = parseISO(useAreaClock().date);
 	const presets = createDateRanges(today);
-	const [{ startDate, endDate }, setDateRange] = useState(presets.last30Days);
+	const [{ presetName, startDate, endDate }, setDateRange] = useState({
+		...presets.last30Days,
+		presetName: "last30Days",
+	});
 	const shareCsv = useShareReportsCsv();
-	const selectedPresetName = Object.keys(presets).find(
-		(name) =>
-			isSameDay(presets[name].startDate, startDate) && isSameDay(presets[name].endDate, endDate),
-	);
 
 	const footer = (
 		<OnlineButton
@@ -58,8 +56,8 @@ export function ExportReportsScreen() {
 							<Chip
 								key={name}
 								label={DATE_RANGE_LABELS[name]}
-								isSelected={name === selectedPresetName}
-								onPress={() => setDateRange(dateRange)}
+								isSelected={name === presetName}
+								onPress={() => setDateRange({ ...dateRange, presetName: name })}
 							/>
 						))}
 					</Row>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { EmptyState } from "../../components/feedback/EmptyState";
 import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/feedback/EmptyState";
 import { Card } from "../../components/layout/Card";
 import { Section } from "../../components/layout/Section";
 import { StatGrid, StatTile } from "../../components/StatTile";

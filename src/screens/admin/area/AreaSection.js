@@ -9,13 +9,15 @@ import { AppMap } from "../../../components/maps/AppMap";
 import { AreaOutline } from "../../../components/maps/AreaOutline";
 import { computeAreaRegion } from "../../../domain/geo";
 import { useArea } from "../../../hooks/useArea";
+import { useIsOnline } from "../../../hooks/useSyncStatus";
 import { describeNoticePeriod, formatAddressCount } from "../../../messages/area";
 import { joinParts } from "../../../messages/format";
 
 export function AreaSection() {
 	const navigation = useNavigation();
 	const area = useArea();
-	if (!area) return <SkeletonList rowCount={1} />;
+	const isOnline = useIsOnline();
+	if (!area) return isOnline && <SkeletonList rowCount={1} />;
 
 	return (
 		<Section title="Area">

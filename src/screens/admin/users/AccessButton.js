@@ -9,7 +9,7 @@ import { USER_ERROR_MESSAGES } from "../../../messages/users";
 const DEACTIVATION = {
 	verb: "Deactivate",
 	message:
-		"They will be signed out and can't sign in again. Their cases are kept, and an administrator can reactivate the account.",
+		"The account is signed out and can't be used until an administrator reactivates it. Its cases are kept.",
 	successMessage: "Account deactivated",
 };
 

@@ -1,0 +1,152 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { openAdminEntry, pressLabel } from "../support/adminSteps";
+import { fillField, pressButton, renderSignedInApp } from "../support/renderApp";
+import { createTestArea } from "../support/testArea";
+
+async function getUser(area, user) {
+	return (await area.admin.get("/users")).find(({ id }) => id === user.id);
+}
+
+async function openUser(area, name) {
+	await openAdminEntry(area, /Active users/);
+	await pressButton(name);
+}
+
+describe("invites", () => {
+	test("an invite is mailed with the chosen role", async () => {
+		const area = await createTestArea();
+		const email = `crew-${area.id}@example.com`;
+		await openAdminEntry(area, /Pending invites/);
+
+		await pressButton("Invite someone");
+		await fillField("Email", ` ${email} `);
+		await pressLabel("Removal operator");
+		await pressButton("Send invite");
+
+		expect(await screen.findByText("Sent")).toBeOnTheScreen();
+		const [mail] = await area.anonymous.get(`/dev/mail.json?to=${email}`);
+		expect(mail.text).toContain("a removal operator");
+	});
+
+	test("a malformed address is refused under its field", async () => {
+		await openAdminEntry(await createTestArea(), /Pending invites/);
+
+		await pressButton("Invite someone");
+		await fillField("Email", "crew@example");
+		await pressButton("Send invite");
+
+		expect(await screen.findByText(/^Enter an email address/)).toBeOnTheScreen();
+	});
+
+	test("resending mails a new link", async () => {
+		const area = await createTestArea();
+		const email = `crew-${area.id}@example.com`;
+		const listMail = () => area.anonymous.get(`/dev/mail.json?to=${email}`);
+		await area.admin.post("/invites", { email, role: "agent" });
+		await openAdminEntry(area, /Pending invites/);
+		await screen.findByText("Sent");
+
+		await pressButton(`Resend to ${email}`);
+
+		await waitFor(async () => expect(await listMail()).toHaveLength(2));
+	});
+
+	test("a revoked invite leaves the list", async () => {
+		const area = await createTestArea();
+		await area.admin.post("/invites", { email: "crew@example.com", role: "agent" });
+		await openAdminEntry(area, /Pending invites/);
+
+		await pressButton("Revoke for crew@example.com");
+		await pressButton("Revoke invite");
+
+		expect(await screen.findByText("No pending invites")).toBeOnTheScreen();
+		expect(await area.admin.get("/invites")).toEqual([]);
+	});
+
+	test("a delivery failure leads from the overview to its invite", async () => {
+		const area = await createTestArea();
+		const invite = await area.admin.post("/invites", { email: "crew@example.com", role: "agent" });
+		const device = await renderSignedInApp(area.admin);
+		const body = [{ ...invite, deliveryState: "failed" }];
+		device.stubResponses({ path: "/invites", count: Infinity }, { status: 200, body });
+
+		await pressLabel("Admin");
+		await pressButton(/1 invite not delivered/);
+
+		expect(await screen.findByText(/The mail server refused this address/)).toBeOnTheScreen();
+	});
+});
+
+describe("users", () => {
+	test("search narrows the list", async () => {
+		await openAdminEntry(await createTestArea(), /Active users/);
+
+		await fillField("Search", "second");
+
+		expect(await screen.findByText("Second Agent")).toBeOnTheScreen();
+		expect(screen.queryByText("Test Operator")).toBeNull();
+	});
+
+	test("a role change reaches the server", async () => {
+		const area = await createTestArea();
+		await openUser(area, /Second Agent/);
+
+		await pressLabel("Approver");
+		await pressButton("Save role");
+
+		await screen.findByText("Role changed");
+		expect((await getUser(area, area.secondAgent)).role).toBe("approver");
+	});
+
+	test("the last admin cannot be demoted", async () => {
+		const area = await createTestArea();
+		await openUser(area, /Test Admin/);
+
+		await pressLabel("Field agent");
+		await pressButton("Save role");
+
+		expect(await screen.findByText(/the area's only administrator/)).toBeOnTheScreen();
+		expect((await getUser(area, area.admin)).role).toBe("admin");
+	});
+
+	test("an admin who hands over loses the Admin tab", async () => {
+		const area = await createTestArea();
+		await area.admin.patch(`/users/${area.agent.id}`, { role: "admin", version: 1 });
+		await openUser(area, /Test Admin/);
+
+		await pressLabel("Approver");
+		await pressButton("Save role");
+
+		expect(await screen.findByLabelText("Approvals")).toBeOnTheScreen();
+		expect(screen.queryByLabelText("Admin")).toBeNull();
+	});
+
+	test("a deactivated user can be reactivated", async () => {
+		const area = await createTestArea();
+		await openUser(area, /Second Agent/);
+
+		await pressButton("Deactivate account");
+		await pressButton("Deactivate");
+		await screen.findByText("Account deactivated");
+		expect((await getUser(area, area.secondAgent)).active).toBe(false);
+		await pressButton("Reactivate account");
+		await pressButton("Reactivate");
+
+		await screen.findByText("Account reactivated");
+		expect((await getUser(area, area.secondAgent)).active).toBe(true);
+	});
+});
+
+test("completing a deletion request removes the account", async () => {
+	const area = await createTestArea();
+	await area.secondAgent.post("/deletion-requests", {});
+	await openAdminEntry(area, /1 account to delete/);
+	expect(await screen.findByText(/^\d+ days left$/)).toBeOnTheScreen();
+
+	await pressButton("Delete now: Second Agent");
+	await pressButton("Delete account");
+
+	expect(await screen.findByText("No open requests")).toBeOnTheScreen();
+	expect(await getUser(area, area.secondAgent)).toBeUndefined();
+});
