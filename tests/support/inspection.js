@@ -31,5 +31,6 @@ export const openSheet = () => pressLabel(/^Vehicle sheet/);
 /** Presses a form's save button and waits until the form has closed. */
 export async function saveForm(buttonLabel) {
 	await pressButton(buttonLabel);
-	await waitFor(() => expect(screen.queryByLabelText(buttonLabel)).toBeNull());
+	// Comparing the count avoids printing a whole element tree on each failed poll.
+	await waitFor(() => expect(screen.queryAllByLabelText(buttonLabel).length).toBe(0));
 }
