@@ -10,7 +10,7 @@ from sqlalchemy import update
 
 from dev.seed.town import TOWN, create_town_area
 from kerbline.auth.models import RefreshToken
-from kerbline.auth.passwords import hash_password
+from kerbline.auth.passwords import PASSWORD_CONTEXT
 from kerbline.core.resources import DatabaseSession
 from kerbline.users.models import Role
 from kerbline.users.service import create_user
@@ -27,11 +27,16 @@ FIXTURE_USERS = {
 
 router = APIRouter()
 
+# A hash records its own cost, so these users sign in without the production cost of 0.2 s.
+LOW_COST_PASSWORD_CONTEXT = PASSWORD_CONTEXT.copy(
+    argon2__rounds=1, argon2__memory_cost=64, argon2__parallelism=1
+)
+
 
 @router.post("/areas")
 async def create_fixture_area(session: DatabaseSession) -> dict[str, Any]:
     password = secrets.token_urlsafe(16)
-    password_hash = await hash_password(password)
+    password_hash = LOW_COST_PASSWORD_CONTEXT.hash(password)
     area = await create_town_area(session)
     users = {}
     for key, (display_name, role) in FIXTURE_USERS.items():

@@ -1,5 +1,6 @@
 const WHITE = "#FFFFFF";
 const INK = "#1B1916";
+const NAVY = "#0D1424";
 const BRAND_BLUE = "#1A6BFF";
 
 function addAlpha(hexColor, opacity) {
@@ -7,12 +8,25 @@ function addAlpha(hexColor, opacity) {
 	return `${hexColor}${alpha.toString(16).padStart(2, "0")}`;
 }
 
-/** A tone is a text colour with a tint of itself as fill and as outline. */
-function createTones(textColors, fillOpacity) {
+function blendColors(hexColor, baseHexColor, opacity) {
+	const channels = [1, 3, 5].map((offset) => {
+		const [value, baseValue] = [hexColor, baseHexColor].map((color) =>
+			parseInt(color.slice(offset, offset + 2), 16),
+		);
+		return Math.round(value * opacity + baseValue * (1 - opacity));
+	});
+	return `rgb(${channels.join(", ")})`;
+}
+
+/**
+ * A tone is a text colour with a tint of itself as fill and as outline.
+ * The fill is opaque, so the text has the same contrast on a card and on the screen background.
+ */
+function createTones(textColors, cardColor, fillOpacity) {
 	return Object.fromEntries(
 		Object.entries(textColors).map(([name, text]) => [
 			name,
-			{ text, fill: addAlpha(text, fillOpacity), outline: addAlpha(text, 0.3) },
+			{ text, fill: blendColors(text, cardColor, fillOpacity), outline: addAlpha(text, 0.3) },
 		]),
 	);
 }
@@ -79,6 +93,7 @@ export const lightPalette = {
 			error: "#B8281F",
 			neutral: "#665C53",
 		},
+		WHITE,
 		0.1,
 	),
 };
@@ -86,7 +101,7 @@ export const lightPalette = {
 export const darkPalette = {
 	...fixedColors,
 	background: "#060B18",
-	card: "#0D1424",
+	card: NAVY,
 	input: "#0A1020",
 	secondaryButton: "#17223B",
 	outline: "rgba(255, 255, 255, 0.07)",
@@ -109,6 +124,7 @@ export const darkPalette = {
 			error: "#F87171",
 			neutral: "#9CA3AF",
 		},
+		NAVY,
 		0.14,
 	),
 };
