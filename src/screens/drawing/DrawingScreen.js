@@ -1,8 +1,12 @@
+import { useState } from "react";
+
 import { DrawingView } from "../../components/drawing/DrawingView";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Screen } from "../../components/layout/Screen";
 import { ReportGate } from "../../components/reports/ReportGate";
+import { isEvidenceEditable } from "../../domain/statuses";
 import { useAvailableActions } from "../../hooks/useAvailableActions";
+import { useReportOutboxItems } from "../../hooks/useOutbox";
 import { useReportDrafts } from "../../hooks/useReportDrafts";
 import { DRAWING_TITLE } from "../../messages/drawing";
 import { ReadOnlyCallout } from "../inspection/ReadOnlyCallout";
@@ -30,7 +34,13 @@ function ReadOnlyDrawing({ report }) {
 }
 
 function ReportDrawing({ report }) {
-	const canEdit = useAvailableActions(report).edit;
+	const { edit } = useAvailableActions(report);
+	const items = useReportOutboxItems(report.id);
+	// A refused drawing stays editable although a submission is queued, because that waits for it.
+	const [wasEditableOnOpen] = useState(
+		() => edit || items.some(({ type, state }) => type === "drawing" && state === "failed"),
+	);
+	const canEdit = edit || (wasEditableOnOpen && isEvidenceEditable(report));
 	return canEdit ? <DrawingEditor report={report} /> : <ReadOnlyDrawing report={report} />;
 }
 
