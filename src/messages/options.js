@@ -58,8 +58,8 @@ export const VALUE_BAND_OPTIONS = {
 
 export const RECOVERY_FLAG_OPTIONS = {
 	wheels_missing: { label: "Wheels missing", icon: "warning-outline", tone: "warning" },
-	low_clearance: { label: "Low clearance", icon: "arrow-down-outline", tone: "warning" },
 	electric_or_hybrid: { label: "Electric or hybrid", icon: "flash-outline", tone: "warning" },
+	low_clearance: { label: "Low clearance", icon: "arrow-down-outline", tone: "warning" },
 	restricted_access: { label: "Restricted access", icon: "resize-outline", tone: "warning" },
 };
 

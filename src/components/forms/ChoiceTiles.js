@@ -39,7 +39,7 @@ export function ChoiceTiles({ options, value, onChange, ...fieldProps }) {
 const styles = StyleSheet.create({
 	tile: {
 		flexGrow: 1,
-		minWidth: "22%",
+		minWidth: "20%",
 		alignItems: "center",
 		gap: spacing.xs,
 		paddingHorizontal: spacing.xs,

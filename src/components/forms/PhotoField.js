@@ -1,19 +1,15 @@
 import { Image } from "expo-image";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useMediaCapture } from "../../hooks/useMediaCapture";
 import { radii, spacing } from "../../theme/metrics";
-import { CameraModal } from "../camera/CameraModal";
 import { IconButton } from "../IconButton";
-import { CaptureTile } from "../media/CaptureTile";
+import { CaptureButtons } from "../media/CaptureButtons";
 import { Field } from "./Field";
 
 /** One photo from the camera or the gallery. `value` is `{id, kind, uri, mimeType}` or null. */
 export function PhotoField({ value, onChange, error, ...fieldProps }) {
 	const capture = useMediaCapture({ isSinglePhoto: true, onFile: onChange });
-	const [isCameraOpen, setIsCameraOpen] = useState(false);
-	const hasError = Boolean(error);
 
 	return (
 		<Field error={capture.errorMessage ?? error} {...fieldProps}>
@@ -35,17 +31,8 @@ export function PhotoField({ value, onChange, error, ...fieldProps }) {
 					/>
 				</View>
 			) : (
-				<View style={styles.sources}>
-					<CaptureTile source="camera" hasError={hasError} onPress={() => setIsCameraOpen(true)} />
-					<CaptureTile
-						source="gallery"
-						hasError={hasError}
-						isBusy={capture.pendingCount > 0}
-						onPress={capture.addFromGallery}
-					/>
-				</View>
+				<CaptureButtons capture={capture} hasError={Boolean(error)} />
 			)}
-			{isCameraOpen && <CameraModal capture={capture} onClose={() => setIsCameraOpen(false)} />}
 		</Field>
 	);
 }
@@ -58,5 +45,4 @@ const styles = StyleSheet.create({
 		borderRadius: radii.input,
 		overflow: "hidden",
 	},
-	sources: { flexDirection: "row", gap: spacing.sm, height: 84 },
 });

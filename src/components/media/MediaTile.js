@@ -53,17 +53,6 @@ export function MediaTile({ media, label, variant }) {
 	);
 }
 
-/** Returns one tile for each of `mediaList`, named "Photo 1", "Video 2" and so on. */
-export function renderMediaTiles(mediaList) {
-	return mediaList.map((media, index) => (
-		<MediaTile
-			key={media.id}
-			media={media}
-			label={`${media.kind === "video" ? "Video" : "Photo"} ${index + 1}`}
-		/>
-	));
-}
-
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	upload: {

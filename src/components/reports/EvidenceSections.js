@@ -14,8 +14,7 @@ import { Card } from "../layout/Card";
 import { ListCard } from "../layout/ListCard";
 import { Row } from "../layout/Row";
 import { Section } from "../layout/Section";
-import { renderMediaTiles } from "../media/MediaTile";
-import { TileGrid } from "../media/TileGrid";
+import { MediaGrid } from "../media/MediaGrid";
 
 function EmptyCard({ message }) {
 	return (
@@ -76,7 +75,7 @@ export function EvidenceSections({ report }) {
 			<Section title="Photos and videos">
 				{mediaList.length > 0 ? (
 					<Card>
-						<TileGrid columnCount={3}>{renderMediaTiles(mediaList)}</TileGrid>
+						<MediaGrid mediaList={mediaList} columnCount={3} />
 					</Card>
 				) : (
 					<EmptyCard message="No photos were taken." />
