@@ -3,6 +3,7 @@ import { isReportOpen } from "./statuses";
 
 export const NEARBY_RADIUS_METRES = 50;
 
+const METRES_PER_DEGREE = 111000;
 const PLACEHOLDER_KEY_PATTERN =
 	/^(X*|0+|NA|NIL|NONE|NULL|UNK|UNKNOWN|NOTKNOWN|MISSING|UNREADABLE|ILLEGIBLE|NOTVISIBLE|NOPLATES?|NOTAGS?|NOREG)$/;
 
@@ -18,8 +19,11 @@ export function computePlateKey(plate) {
 
 /** Returns the open reports within NEARBY_RADIUS_METRES of `position`, nearest first. */
 export function listNearbyReports(reports, position) {
-	const isNearby = (report) => computeDistanceMetres(position, report) <= NEARBY_RADIUS_METRES;
-	return sortByDistance(reports.filter(isReportOpen).filter(isNearby), position);
+	// The latitude alone rules out most reports, without trigonometry.
+	const isNearby = (report) =>
+		Math.abs(report.lat - position.lat) * METRES_PER_DEGREE <= NEARBY_RADIUS_METRES &&
+		computeDistanceMetres(position, report) <= NEARBY_RADIUS_METRES;
+	return sortByDistance(reports.filter(isNearby).filter(isReportOpen), position);
 }
 
 /** Sorts the other `reports` that may be about `report`'s vehicle. None is in two lists. */

@@ -3,7 +3,7 @@ import { useMemo } from "react";
 
 import { useWorkspace } from "../context/SessionContext";
 import { findRelatedReports } from "../domain/duplicates";
-import { useReports } from "./useReports";
+import { useFocusedReports } from "./useFocusedReports";
 import { useIsOnline } from "./useSyncStatus";
 
 /**
@@ -12,7 +12,7 @@ import { useIsOnline } from "./useSyncStatus";
  */
 export function useRelatedReports(report) {
 	const { api } = useWorkspace();
-	const reports = useReports();
+	const reports = useFocusedReports();
 	const isOnline = useIsOnline();
 	const plate = report.sheet?.plate;
 	const { data } = useQuery({

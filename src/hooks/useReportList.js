@@ -4,7 +4,7 @@ import { useSession } from "../context/SessionContext";
 import { filterReports, listFilters, sortReports } from "../domain/reportList";
 import { searchReports } from "../domain/search";
 import { useArea } from "./useArea";
-import { useReports } from "./useReports";
+import { useFocusedReports } from "./useFocusedReports";
 
 /**
  * Returns every report, the ordered `matches` of the criteria, and `filterCounts`: for each of the
@@ -12,7 +12,7 @@ import { useReports } from "./useReports";
  */
 export function useReportList({ query, filter, sort }) {
 	const { user } = useSession();
-	const reports = useReports();
+	const reports = useFocusedReports();
 	const hasNoticePeriod = useArea()?.noticePeriodDays !== 0;
 
 	const sortedReports = useMemo(() => sortReports(reports, sort), [reports, sort]);

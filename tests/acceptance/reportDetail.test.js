@@ -105,6 +105,18 @@ test("closing for another reason needs a note", async () => {
 	expect(await screen.findByText("Enter the reason")).toBeVisible();
 });
 
+test("a closed report shows its note", async () => {
+	await renderReportDetail(area.agent, await area.createReport());
+	await pressButton("Close report");
+	await selectOption("Other reason");
+
+	await fillField("Note", "It is a film prop");
+	await pressButton("Close this report");
+
+	await screen.findByText("Closed: Other reason");
+	expect(screen.getAllByText("It is a film prop")[0]).toBeVisible();
+});
+
 test("an agent holds a report", async () => {
 	await renderReportDetail(area.agent, await area.createReport());
 

@@ -30,7 +30,7 @@ export function useStableRows({ matches, reports, criteria }) {
 	const endTouch = () => updateGesture({ isTouching: false });
 	const { rows, addedCount } = useMemo(
 		() =>
-			snapshot && snapshot.matches !== matches
+			snapshot?.matches.length > 0 && snapshot.matches !== matches
 				? preserveRows(snapshot.matches, matches, reports)
 				: { rows: matches, addedCount: 0 },
 		[snapshot, matches, reports],
