@@ -21,6 +21,10 @@ export async function pressButton(name) {
 	fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
+export async function pressLabel(label) {
+	fireEvent.press(await screen.findByLabelText(label));
+}
+
 export async function fillField(label, text) {
 	fireEvent.changeText(await screen.findByLabelText(label), text);
 }
