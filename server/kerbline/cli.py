@@ -21,11 +21,14 @@ from kerbline.core.database import create_blocking_engine
 from kerbline.core.logs import LOG_CONFIG
 from kerbline.core.resources import Resources
 from kerbline.core.settings import DatabaseSettings, ProductionSettings
+from kerbline.inspections.models import DamageDrawing, Offence, VehicleSheet
 from kerbline.mail.delivery import describe_error, record_attempt, send_mail
 from kerbline.migrations.runner import is_schema_current, migrate_database
 from kerbline.users.models import Role
 from kerbline.users.service import find_user_by_email
 
+# More than the saves of one record since a backup.
+RESTORE_VERSION_GAP = 10_000
 REQUEST_SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than the idle timeout of common proxies, which would otherwise reuse a closed connection.
 KEEP_ALIVE_TIMEOUT_SECONDS = 130
@@ -144,4 +147,7 @@ def reset_sync_epoch() -> None:
     check_schema(settings.database_url)
     with create_blocking_engine(settings.database_url).begin() as connection:
         result = connection.execute(update(AreaCounter).values(epoch=func.gen_random_uuid()))
+        # A reused version would let an edit queued before the restore overwrite a later one.
+        for model in (VehicleSheet, Offence, DamageDrawing):
+            connection.execute(update(model).values(version=model.version + RESTORE_VERSION_GAP))
     print(f"Reset the sync epoch of {result.rowcount} area(s).")

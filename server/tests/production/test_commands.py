@@ -10,7 +10,7 @@ from tests.support.accounts import (
 )
 from tests.support.commands import TIMEOUT_SECONDS, run_command, run_server
 from tests.support.databases import create_temporary_database
-from tests.support.reports import AREA_RING, read_json
+from tests.support.reports import AREA_RING, create_report, put_sheet, read_json
 from tests.support.workflow import read_error
 
 
@@ -89,3 +89,13 @@ async def test_reset_sync_epoch_expires_cursors(agent):
 
     response = await agent.get("/reports", params={"since": cursor})
     assert read_error(response) == (410, "cursor_expired")
+
+
+async def test_reset_sync_epoch_makes_queued_edits_conflict(agent):
+    report = await create_report(agent)
+    sheet = read_json(await put_sheet(agent, report))
+
+    await run_command("reset-sync-epoch")
+
+    response = await put_sheet(agent, report, version=sheet["version"], make="Fiat")
+    assert read_error(response) == (409, "version_conflict")
