@@ -17,15 +17,23 @@ function QueryProvider({ children }) {
 	return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
 
+/** Differs for each session, also when the same user begins another by resetting their password. */
+function useSessionIndex(workspace) {
+	const [current, setCurrent] = useState({ workspace, index: 0 });
+	if (current.workspace !== workspace) setCurrent({ workspace, index: current.index + 1 });
+	return current.index;
+}
+
 export function SessionProvider({ children }) {
 	const { session } = useServices();
 	const state = useSyncExternalStore(session.state.subscribe, session.state.get);
-	const { id, role, areaId } = state.user ?? {};
+	const sessionIndex = useSessionIndex(state.workspace);
+	const { role, areaId } = state.user ?? {};
 
 	// The key remounts every screen and empties the query cache when the user's access changes.
 	return (
 		<SessionContext value={state}>
-			<QueryProvider key={`${id}:${role}:${areaId}`}>{children}</QueryProvider>
+			<QueryProvider key={`${sessionIndex}:${role}:${areaId}`}>{children}</QueryProvider>
 		</SessionContext>
 	);
 }
