@@ -39,3 +39,31 @@ test("the session survives an offline restart", async () => {
 
 	expect(await screen.findByRole("heading", { name: "Reports" })).toBeOnTheScreen();
 });
+
+test("an expired session returns to Sign-in and says why", async () => {
+	const device = await renderSignedInApp(area.secondAgent);
+	await area.anonymous.post(`/dev/users/${area.secondAgent.id}/expire-sessions`);
+	device.stubResponses({ path: "/me" }, { status: 401, body: { code: "unauthenticated" } });
+
+	restartApp(device);
+
+	expect(await screen.findByText("Your session has ended")).toBeOnTheScreen();
+});
+
+test("Sign-in says that it needs a connection", async () => {
+	const device = renderApp();
+
+	await device.setConnected(false);
+
+	expect(await screen.findByText("Signing in needs a connection.")).toBeOnTheScreen();
+});
+
+test("a throttled sign-in says how long to wait", async () => {
+	const device = renderApp();
+	const response = { status: 429, body: { code: "rate_limit_exceeded" } };
+	device.stubResponses({ path: "/auth/login" }, response);
+
+	await submitSignInForm(area.agent);
+
+	expect(await screen.findByText(/Wait 15 minutes/)).toBeOnTheScreen();
+});

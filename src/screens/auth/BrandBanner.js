@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import Svg, { G, Path } from "react-native-svg";
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
 import { AppText } from "../../components/AppText";
 import { useAppearance } from "../../context/AppearanceContext";
@@ -9,22 +9,38 @@ import { BrandMark } from "./BrandMark";
 /** How far the content below the banner overlaps it. */
 export const BANNER_OVERLAP = 44;
 
-const MAIN_STREETS_PATH = "M-20 286 440 214M292 400 420 60M96 400-20 96";
+const MAIN_STREETS_PATH = "M-80 300H480M338-80V480";
 const SIDE_STREETS_PATH =
-	"M-20 190 44 180 66 272M420 150 352 132 322 232M-20 344 440 284M180 400 160 258M236 246 254 400";
+	"M-80 60H480M-80 140H338M338 176H480M-80 220H338M-80 372H480M40-80V480M140 60V300M240-80V220M190 300V480M430-80V480";
+
+/** A street plan that fades into the banner's colour towards the top. */
+function StreetPlan({ colors }) {
+	return (
+		<View aria-hidden style={StyleSheet.absoluteFill}>
+			<Svg width="100%" height="100%" viewBox="0 0 400 400" preserveAspectRatio="xMidYMax slice">
+				<G fill="none" stroke={colors.ink} opacity={0.13} transform="rotate(-14 200 200)">
+					<Path d={MAIN_STREETS_PATH} strokeWidth={18} />
+					<Path d={SIDE_STREETS_PATH} strokeWidth={7} />
+				</G>
+			</Svg>
+			<Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+				<Defs>
+					<LinearGradient id="fade" x1="0" y1="0" x2="0" y2="1">
+						<Stop offset="0.15" stopColor={colors.primary} />
+						<Stop offset="1" stopColor={colors.primary} stopOpacity={0} />
+					</LinearGradient>
+				</Defs>
+				<Rect width="100%" height="100%" fill="url(#fade)" />
+			</Svg>
+		</View>
+	);
+}
 
 export function BrandBanner() {
 	const { colors } = useAppearance();
 	return (
 		<View style={[styles.banner, { backgroundColor: colors.primary }]}>
-			<View aria-hidden style={StyleSheet.absoluteFill}>
-				<Svg width="100%" height="100%" viewBox="0 0 400 340" preserveAspectRatio="xMidYMax slice">
-					<G fill="none" stroke={colors.ink} opacity={0.12} strokeLinejoin="round">
-						<Path d={MAIN_STREETS_PATH} strokeWidth={16} />
-						<Path d={SIDE_STREETS_PATH} strokeWidth={7} />
-					</G>
-				</Svg>
-			</View>
+			<StreetPlan colors={colors} />
 			<BrandMark width={92} color={colors.onPrimary} />
 			<AppText role="heading" variant="title" color="onPrimary" style={styles.name}>
 				Kerbline
