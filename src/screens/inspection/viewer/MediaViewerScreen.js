@@ -18,6 +18,7 @@ import { useAvailableActions } from "../../../hooks/useAvailableActions";
 import { useRemoveMedia } from "../../../hooks/useInspectionMedia";
 import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
 import { formatDateTime } from "../../../messages/format";
+import { identifyVehicle } from "../../../messages/vehicle";
 import { spacing } from "../../../theme/metrics";
 import { MediaPager } from "./MediaPager";
 
@@ -107,7 +108,7 @@ function MediaViewer({ report, initialMediaId }) {
 			{isConfirmingDelete && canDelete && (
 				<ConfirmSheet
 					title={`Delete this ${media.kind}?`}
-					message={"It will be removed from the report's evidence. This can't be undone."}
+					message={{`${identifyVehicle(report)}. The ${media.kind} will be removed from its evidence for good.`}}
 					confirmLabel="Delete"
 					isDestructive
 					isLoading={removeMedia.isRunning}
