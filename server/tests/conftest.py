@@ -1,21 +1,23 @@
+from functools import partial
 from uuid import uuid4
 
 import httpx
 import pytest
+from hypothesis import settings as hypothesis_settings
 
 from dev.fakes.smtp_server import run_smtp_server
 from kerbline.app import create_app
 from kerbline.areas import service as areas_service
-from kerbline.auth.access_tokens import create_access_token
 from kerbline.core.database import Base
 from kerbline.core.settings import Settings
 from kerbline.migrations.runner import migrate_database
-from kerbline.users.models import Role
-from kerbline.users.service import create_user
-from tests.support.accounts import PASSWORD_HASH
+from tests.support.clients import create_anonymous_client, create_signed_in_client
 from tests.support.databases import create_temporary_database
 from tests.support.fakes import FakeMailer
 from tests.support.reports import AREA_RING
+
+hypothesis_settings.register_profile("default", derandomize=True, deadline=None, max_examples=12)
+hypothesis_settings.register_profile("thorough", derandomize=True, deadline=None, max_examples=400)
 
 
 @pytest.fixture(scope="session")
@@ -77,32 +79,12 @@ async def area(create_area):
 
 @pytest.fixture
 def anonymous(app):
-    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://testserver")
+    return create_anonymous_client(app)
 
 
 @pytest.fixture
-def create_client(app, resources):
-    """Create a user and return an HTTP client signed in as them, with the row in `.user`."""
-
-    async def create(role, area, *, password_hash=PASSWORD_HASH):
-        async with resources.create_session.begin() as session:
-            user = await create_user(
-                session,
-                email=f"{role}-{uuid4().hex[:8]}@example.com",
-                display_name=f"Test {role}",
-                password_hash=password_hash,
-                role=Role(role),
-                area_id=area.id if area else None,
-            )
-        client = httpx.AsyncClient(
-            transport=httpx.ASGITransport(app),
-            base_url="http://testserver",
-            headers={"Authorization": f"Bearer {create_access_token(resources.settings, user)}"},
-        )
-        client.user = user
-        return client
-
-    return create
+def create_client(app):
+    return partial(create_signed_in_client, app)
 
 
 @pytest.fixture

@@ -2,8 +2,8 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 
+from tests.support.queries import record_statements
 from tests.support.reports import read_json
 from tests.support.workflow import (
     cancel_operation,
@@ -84,16 +84,8 @@ async def test_only_one_of_two_concurrent_operators_schedules_a_report(
 
 
 async def count_scheduling_queries(engine, operator, reports):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *arguments):
-        statements.append(statement)
-
-    event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
-    try:
+    with record_statements(engine) as statements:
         read_json(await post_operation(operator, reports))
-    finally:
-        event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
     return len(statements)
 
 
