@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -99,7 +100,10 @@ def create_app(settings: Settings, mailer: Mailer, http_client: httpx.AsyncClien
 def create_production_app() -> FastAPI:
     """The factory that uvicorn calls in each worker process."""
     settings = ProductionSettings()
-    return create_app(settings, SmtpMailer(settings), httpx.AsyncClient())
+    app = create_app(settings, SmtpMailer(settings), httpx.AsyncClient())
+    # Parsing a large JSON body triggers full collections, which can now skip the loaded modules.
+    gc.freeze()
+    return app
 
 
 @asynccontextmanager

@@ -128,11 +128,14 @@ class DrawingRequest(DrawingFields):
     @classmethod
     def check_point_count(cls, strokes: Any) -> Any:
         """Runs first, because validating far too many points would block the event loop."""
-        point_count = sum(map(count_points, strokes)) if isinstance(strokes, list) else 0
+        if not isinstance(strokes, list):
+            return strokes
+        # A valid stroke has a point, so this many strokes decide the result.
+        point_count = sum(map(count_points, strokes[: MAX_DRAWING_POINT_COUNT + 1]))
         if point_count > MAX_DRAWING_POINT_COUNT:
             raise PydanticCustomError(
                 "too_many_points",
-                "strokes has {point_count} points; maximum is {maximum}",
+                "strokes has at least {point_count} points; maximum is {maximum}",
                 {"point_count": point_count, "maximum": MAX_DRAWING_POINT_COUNT},
             )
         return strokes
