@@ -108,7 +108,7 @@ function MediaViewer({ report, initialMediaId }) {
 			{isConfirmingDelete && canDelete && (
 				<ConfirmSheet
 					title={`Delete this ${media.kind}?`}
-					message={{`${identifyVehicle(report)}. The ${media.kind} will be removed from its evidence for good.`}}
+					message={`${identifyVehicle(report)}. The ${media.kind} will be removed from its evidence for good.`}
 					confirmLabel="Delete"
 					isDestructive
 					isLoading={removeMedia.isRunning}
