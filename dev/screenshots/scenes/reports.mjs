@@ -10,7 +10,9 @@ const disconnect = (page) => page.evaluate(() => window.fakeDevice.setConnected(
 
 async function openFirstReport(page, filterLabel) {
 	await selectOption(page, new RegExp(`^${filterLabel} [1-9]`));
-	await pressButton(page, /Synced/);
+	const rows = page.getByRole("button", { name: /Synced/ });
+	const unheldRows = rows.filter({ hasNotText: "On hold" });
+	await (filterLabel === "On hold" ? rows : unheldRows).first().click();
 	await page.getByRole("button", { name: "Full history" }).waitFor();
 }
 

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useRef, useState } from "react";
+import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Badge } from "../../../components/Badge";
@@ -14,6 +14,8 @@ import { radii, spacing } from "../../../theme/metrics";
 import { SelectionSheet } from "./SelectionSheet";
 
 const NO_SELECTION = [];
+// The sheet covers the lower part of the map. This is how far above the centre its pin stays.
+const SELECTED_PIN_OFFSET = 0.25;
 
 const ReportPin = memo(function ReportPin({ report, isSelected, onSelect }) {
 	return (
@@ -44,6 +46,13 @@ export function ReportMapView({ area, matches, onOpen, children }) {
 
 	const selectReports = useCallback((reports) => setSelectedIds(reports.map(({ id }) => id)), []);
 	const clearSelection = useCallback(() => setSelectedIds(NO_SELECTION), []);
+
+	const revealSelectedPin = useEffectEvent(() => {
+		if (selectedReports.length === 0) return;
+		const lat = selectedReports[0].lat - SELECTED_PIN_OFFSET * region.latDelta;
+		if (lat < region.lat) mapRef.current.animateToRegion({ ...region, lat });
+	});
+	useEffect(() => revealSelectedPin(), [selectedIds]);
 
 	function openCluster(cluster) {
 		const expansion = expandCluster(index, cluster, region);

@@ -30,7 +30,7 @@ function SortSheet({ order, onSelect, onClose }) {
 				<Callout
 					tone="warning"
 					title="Location is off"
-					message="Sorting by distance needs it. The map shows what is near you without it."
+					message="Sorting by distance needs it. You can still sort by age, or use the map."
 				>
 					<Button
 						label="Open settings"
