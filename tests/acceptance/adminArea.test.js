@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { openAdminEntry, pressLabel } from "../support/adminSteps";
-import { fillField, pressButton, renderSignedInApp } from "../support/renderApp";
+import { openAdminEntry } from "../support/adminSteps";
+import { fillField, pressButton, pressLabel, renderSignedInApp } from "../support/renderApp";
 import { createTestArea } from "../support/testArea";
 
 const SQUARE = [

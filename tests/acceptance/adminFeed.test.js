@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { openAdminEntry, pressLabel } from "../support/adminSteps";
-import { fillField, pressButton } from "../support/renderApp";
+import { openAdminEntry } from "../support/adminSteps";
+import { fillField, pressButton, pressLabel } from "../support/renderApp";
 import { createTestArea } from "../support/testArea";
 
 const STORED_KEY = "0123456789abcdef0123456789abcdef";

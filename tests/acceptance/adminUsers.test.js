@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { openAdminEntry, pressLabel } from "../support/adminSteps";
-import { fillField, pressButton, renderSignedInApp } from "../support/renderApp";
+import { openAdminEntry } from "../support/adminSteps";
+import { fillField, pressButton, pressLabel, renderSignedInApp } from "../support/renderApp";
 import { createTestArea } from "../support/testArea";
 
 async function getUser(area, user) {
@@ -120,6 +120,17 @@ describe("users", () => {
 
 		expect(await screen.findByLabelText("Approvals")).toBeOnTheScreen();
 		expect(screen.queryByLabelText("Admin")).toBeNull();
+	});
+
+	test("an admin who deactivates their own account is signed out", async () => {
+		const area = await createTestArea();
+		await area.admin.patch(`/users/${area.agent.id}`, { role: "admin", version: 1 });
+		await openUser(area, /Test Admin/);
+
+		await pressButton("Deactivate account");
+		await pressButton("Deactivate");
+
+		expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
 	});
 
 	test("a deactivated user can be reactivated", async () => {

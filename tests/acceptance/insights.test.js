@@ -1,7 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { pressLabel } from "../support/adminSteps";
-import { pressButton, renderSignedInApp } from "../support/renderApp";
+import { pressButton, pressLabel, renderSignedInApp } from "../support/renderApp";
 import { createTestArea } from "../support/testArea";
 
 let area;

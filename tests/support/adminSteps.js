@@ -1,10 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-
-import { pressButton, renderSignedInApp } from "./renderApp";
-
-export async function pressLabel(label) {
-	fireEvent.press(await screen.findByLabelText(label));
-}
+import { pressButton, pressLabel, renderSignedInApp } from "./renderApp";
 
 /** Signs in as the area's admin, presses `entryName` in the Admin tab and returns the device. */
 export async function openAdminEntry(area, entryName) {

@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/feedback/Callout";
@@ -12,6 +11,7 @@ import { listRings, serializeRings } from "../../../domain/boundary";
 import { usePreviewBoundary, useUpdateArea } from "../../../hooks/useAreaWrites";
 import { useBoundaryEditor } from "../../../hooks/useBoundaryEditor";
 import { useExactArea } from "../../../hooks/useExactArea";
+import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
 import {
 	BOUNDARY_ERROR_MESSAGES,
 	describeBlockingReports,
@@ -46,16 +46,11 @@ function ReviewSheet({ review, onClose, ...confirmProps }) {
 }
 
 function BoundaryEditor({ area }) {
-	const navigation = useNavigation();
 	const editor = useBoundaryEditor(listRings(area));
 	const preview = usePreviewBoundary();
 	const update = useUpdateArea(area, { successMessage: "Boundary saved" });
 	const [review, setReview] = useState(null);
-	const [isSaved, setIsSaved] = useState(false);
-
-	useEffect(() => {
-		if (isSaved) navigation.goBack();
-	}, [isSaved, navigation]);
+	const { isSaved, markSaved } = useLeaveAfterSave();
 
 	async function reviewBoundary() {
 		const boundary = serializeRings(editor.rings);
@@ -67,7 +62,7 @@ function BoundaryEditor({ area }) {
 	async function saveBoundary() {
 		const { isSuccess, error } = await update.run(review.boundary);
 		setReview((current) => (isSuccess || !current ? null : { ...current, error }));
-		setIsSaved(isSuccess);
+		if (isSuccess) markSaved();
 	}
 
 	return (
