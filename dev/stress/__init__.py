@@ -1,0 +1,1 @@
+"""Fault tests against the production server. `npm run test:stress` runs them with pytest."""
