@@ -22,7 +22,11 @@ function groupEventsByDay(events) {
 function History({ report }) {
 	const history = useHistory(report);
 	return (
-		<Screen title="History" offlineMessage="Offline. Showing what is saved on this phone.">
+		<Screen
+			title="History"
+			tabIndex={0}
+			offlineMessage="Offline. Showing what is saved on this phone."
+		>
 			<Card>
 				<ReportSummary report={report} />
 			</Card>
