@@ -30,8 +30,8 @@ def reject_nul(value: str) -> str:
 
 
 def convert_to_utc(value: datetime) -> datetime:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise ValueError(f"year is {value.year}; expected {MIN_YEAR} to {MAX_YEAR}")
+    if not datetime(MIN_YEAR, 1, 1, tzinfo=UTC) <= value < datetime(MAX_YEAR + 1, 1, 1, tzinfo=UTC):
+        raise ValueError(f"time is {value}; expected a year from {MIN_YEAR} to {MAX_YEAR} in UTC")
     return value.astimezone(UTC)
 
 

@@ -64,3 +64,11 @@ async def test_update_offence_returns_409_when_report_is_submitted(agent):
     response = await put_offence(agent, report["offences"][0], motive="No tax")
 
     assert read_error(response) == (409, "invalid_status")
+
+
+async def test_time_that_is_out_of_range_only_in_utc_returns_422(agent):
+    report = await create_report(agent)
+
+    response = await post_offence(agent, report, observedAt="2000-01-01T00:30:00+01:00")
+
+    assert read_error(response) == (422, "validation_failed")
