@@ -58,12 +58,7 @@ export function SyncScreen() {
 	);
 
 	return (
-		<Screen
-			title="Sync"
-			isScrollable={false}
-			offlineMessage="Offline. Changes are sent when the connection returns."
-			footer={footer}
-		>
+		<Screen title="Sync" isScrollable={false} footer={footer}>
 			<FlatList
 				data={groups}
 				renderItem={({ item }) => <UnsentWorkCard group={item} sendableIds={sendableIds} />}

@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 
 import { ListCard } from "../../components/layout/ListCard";
 import { ListRow } from "../../components/layout/ListRow";
-import { PlateBadge } from "../../components/reports/PlateBadge";
 import { useOperation } from "../../hooks/useOperations";
 import { useReport } from "../../hooks/useReports";
 import { joinParts } from "../../messages/format";
@@ -14,30 +12,24 @@ import { OutboxItemRow } from "./OutboxItemRow";
 
 const UNAVAILABLE_TEXT = "No longer available to you";
 
-function renderPlate(plate) {
-	return plate ? (
-		<View>
-			<PlateBadge plate={plate} />
-		</View>
-	) : null;
-}
-
 function VehicleHeading({ report, subject }) {
 	const navigation = useNavigation();
 	if (!report) {
 		return (
 			<ListRow
 				title={subject?.address ?? "Report"}
-				subtitle={joinParts(subject?.referenceNumber, UNAVAILABLE_TEXT)}
-				trailing={renderPlate(subject?.plate)}
+				subtitle={joinParts(subject?.plate, subject?.referenceNumber, UNAVAILABLE_TEXT)}
 			/>
 		);
 	}
 	return (
 		<ListRow
 			title={report.address}
-			subtitle={joinParts(report.referenceNumber, formatVehicleName(report.sheet))}
-			trailing={renderPlate(report.sheet?.plate)}
+			subtitle={joinParts(
+				report.sheet?.plate,
+				formatVehicleName(report.sheet),
+				report.referenceNumber,
+			)}
 			onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}
 		/>
 	);
