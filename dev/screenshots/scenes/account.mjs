@@ -98,7 +98,7 @@ export const scenes = [
 				const { storage } = window.fakeDevice.tables;
 				return JSON.parse(storage.get(storage.getKeys().find((key) => key.endsWith("/user"))));
 			});
-			await stubResponse(page, "/me", 200, { ...user, role: "admin" });
+			await stubResponse(page, /^\/me$/, 200, { ...user, role: "admin" });
 			await waitForText(page, "Create your area");
 		},
 	},
@@ -144,9 +144,8 @@ export const scenes = [
 		name: "pending-settings",
 		getUser: getAgentWithReport,
 		async prepare(page) {
-			await queueSheetOffline(page);
 			await page.evaluate(() => window.fakeDevice.setPermission("location", "denied"));
-			await page.reload();
+			await queueSheetOffline(page);
 			await openSettings(page);
 		},
 	},

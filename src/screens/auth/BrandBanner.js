@@ -41,7 +41,9 @@ export function BrandBanner() {
 	return (
 		<View style={[styles.banner, { backgroundColor: colors.primary }]}>
 			<StreetPlan colors={colors} />
-			<BrandMark width={92} color={colors.onPrimary} />
+			<View>
+				<BrandMark width={92} color={colors.onPrimary} />
+			</View>
 			<AppText role="heading" variant="title" color="onPrimary" style={styles.name}>
 				Kerbline
 			</AppText>
