@@ -46,7 +46,7 @@ export function RoleTabs() {
 		tabBarInactiveTintColor: colors.textSecondary,
 		tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
 		tabBarLabelStyle: styles.label,
-		tabBarAccessibilityLabel: route.name,
+		tabBarAccessibilityLabel: [badgeCounts[route.name], route.name].filter(Boolean).join(" "),
 		tabBarBadge: badgeCounts[route.name] || undefined,
 		tabBarBadgeStyle: styles.badge,
 		tabBarIcon: ({ focused }) => (

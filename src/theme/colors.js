@@ -84,18 +84,21 @@ export const lightPalette = {
 	backdrop: "rgba(27, 25, 22, 0.45)",
 	shadow: "0 2px 10px rgba(92, 74, 58, 0.08)",
 	raisedShadow: "0 4px 16px rgba(27, 25, 22, 0.2)",
-	tones: createTones(
-		{
-			...lightStatusColors,
-			accent: "#0A54D8",
-			success: "#0A704E",
-			warning: "#8C5500",
-			error: "#B8281F",
-			neutral: "#665C53",
-		},
-		WHITE,
-		0.1,
-	),
+	tones: {
+		...createTones(
+			{
+				...lightStatusColors,
+				accent: "#0A54D8",
+				success: "#0A704E",
+				error: "#B8281F",
+				neutral: "#665C53",
+			},
+			WHITE,
+			0.1,
+		),
+		// A tint of this text colour would be the same beige as the screen background.
+		warning: { text: "#8C5500", fill: "#FDEBC8", outline: "#E5BF7A" },
+	},
 };
 
 export const darkPalette = {

@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 async function openQueue(user = area.approver) {
 	const device = await renderSignedInApp(user);
-	await pressLabel(/^Approvals/);
+	await pressLabel(/Approvals$/);
 	return device;
 }
 

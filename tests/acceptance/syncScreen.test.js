@@ -18,7 +18,7 @@ async function saveModel(model) {
 
 async function leaveReportForSettings() {
 	await pressLabel("Back");
-	await pressLabel("Settings");
+	await pressLabel(/Settings$/);
 }
 
 async function leaveReportForSync() {

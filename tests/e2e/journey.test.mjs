@@ -45,7 +45,7 @@ async function createAndSubmitReport(page) {
 }
 
 async function approveReport(page) {
-	await clickRole(page, "tab", "Approvals");
+	await clickRole(page, "tab", "1 Approvals");
 	await findText(page, ADDRESS).last().click();
 	await clickButton(page, "Approve");
 	await clickButton(page, `Approve ${PLATE}`);

@@ -19,7 +19,7 @@ function stubResponse(page, path, status, body) {
 }
 
 async function openSettings(page, ...buttonNames) {
-	await page.getByLabel("Settings", { exact: true }).click();
+	await page.getByRole("tab", { name: "Settings" }).click();
 	for (const name of buttonNames) await pressButton(page, name);
 }
 

@@ -46,7 +46,7 @@ async function saveDrawing(page) {
 }
 
 async function openSync(page) {
-	await page.getByLabel("Settings", { exact: true }).click();
+	await page.getByRole("tab", { name: "Settings" }).click();
 	await pressButton(page, /^Sync /);
 }
 
