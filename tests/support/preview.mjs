@@ -19,7 +19,7 @@ function isExecutable(filePath) {
 	}
 }
 
-function findChromium() {
+export function findChromium() {
 	const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
 		CHROMIUM_NAMES.map((name) => path.join(directory, name)),
 	);
