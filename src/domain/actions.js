@@ -1,7 +1,11 @@
-import { isEvidenceEditable, isReportOpen } from "./statuses";
+import {
+	isAwaitingCollection,
+	isBeforeApproval,
+	isEvidenceEditable,
+	isReportOpen,
+} from "./statuses";
 
 const STATUS_CHANGE_TYPES = ["submit", "close", "duplicate"];
-const UNAPPROVED_STATUSES = ["new", "inspected", "submitted"];
 
 // In order of precedence. Of those that are available, the first is the primary action.
 const PRIMARY_ACTIONS = ["submit", "decide", "releaseHold", "operate"];
@@ -20,7 +24,7 @@ export function getAvailableActions(report, role, outboxItems = []) {
 	const isApprover = role === "approver";
 	const isActingAgent = role === "agent" && !findQueuedStatusChange(outboxItems);
 	const canEdit = isActingAgent && isEvidenceEditable(report);
-	const canClose = isActingAgent && UNAPPROVED_STATUSES.includes(report.status);
+	const canClose = isActingAgent && isBeforeApproval(report);
 	return {
 		edit: canEdit,
 		submit: canEdit,
@@ -31,7 +35,7 @@ export function getAvailableActions(report, role, outboxItems = []) {
 		hold: (isActingAgent || isApprover) && isReportOpen(report) && !report.hold,
 		releaseHold: isApprover && Boolean(report.hold),
 		withdrawApproval: isApprover && Boolean(report.hold) && report.status === "approved",
-		operate: role === "operator" && ["approved", "scheduled"].includes(report.status),
+		operate: role === "operator" && isAwaitingCollection(report),
 		history: true,
 		shareCaseFile: true,
 	};

@@ -10,10 +10,6 @@ const MAX_DISPLAY_VERTEX_COUNT = 2000;
 // The number of steps across the map that a simplified outline can still tell apart.
 const DISPLAY_RESOLUTION = 200;
 
-export function listRings({ polygon, additionalRings }) {
-	return [polygon, ...additionalRings];
-}
-
 export function serializeRings([polygon, ...additionalRings]) {
 	return { polygon, additionalRings };
 }

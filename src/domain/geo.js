@@ -34,6 +34,10 @@ export function computeRegion(positions, scale = 1.3) {
 	return { lat, lng, latDelta, lngDelta };
 }
 
+export function listRings({ polygon, additionalRings }) {
+	return [polygon, ...additionalRings];
+}
+
 /** Converts one of the API's rings of `[lat, lng]` pairs to positions. */
 export function convertRingToPositions(ring) {
 	return ring.map(([lat, lng]) => ({ lat, lng }));
@@ -42,8 +46,7 @@ export function convertRingToPositions(ring) {
 /** Returns the map region that shows all of `area`, or the world while `area` is null. */
 export function computeAreaRegion(area) {
 	if (!area) return { lat: 0, lng: 0, latDelta: 120, lngDelta: 120 };
-	const rings = [area.polygon, ...area.additionalRings];
-	return computeRegion(rings.flatMap(convertRingToPositions), 1.1);
+	return computeRegion(listRings(area).flatMap(convertRingToPositions), 1.1);
 }
 
 export function isInRegion({ lat, lng }, region) {

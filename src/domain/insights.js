@@ -4,9 +4,7 @@ import { startOfYear } from "date-fns/startOfYear";
 import { subDays } from "date-fns/subDays";
 import { subMonths } from "date-fns/subMonths";
 
-import { REPORT_STATUSES, TERMINAL_STATUSES } from "./statuses";
-
-const OPEN_STATUSES = REPORT_STATUSES.filter((status) => !TERMINAL_STATUSES.includes(status));
+import { OPEN_STATUSES } from "./statuses";
 
 /** A figure is a `count` with the archive `filter` that lists the reports behind it. */
 export function createOpenFigure({ openCount }) {

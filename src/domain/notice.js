@@ -1,4 +1,4 @@
-import { isEvidenceEditable } from "./statuses";
+import { isBeforeApproval } from "./statuses";
 
 /** Returns "none", "running", "expired" or "rechecked". */
 export function getNoticeState(report, now = new Date()) {
@@ -10,6 +10,5 @@ export function getNoticeState(report, now = new Date()) {
 }
 
 export function isDueForRecheck(report, now = new Date()) {
-	const isUndecided = isEvidenceEditable(report) || report.status === "submitted";
-	return isUndecided && getNoticeState(report, now) === "expired";
+	return isBeforeApproval(report) && getNoticeState(report, now) === "expired";
 }

@@ -12,6 +12,10 @@ export const REPORT_STATUSES = [
 export const OPERATOR_STATUSES = ["approved", "scheduled", "collected", "not_found"];
 
 export const TERMINAL_STATUSES = ["collected", "not_found", "closed_invalid"];
+export const OPEN_STATUSES = REPORT_STATUSES.filter(
+	(status) => !TERMINAL_STATUSES.includes(status),
+);
+
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 export function isReportOpen(report) {
@@ -20,6 +24,14 @@ export function isReportOpen(report) {
 
 export function isEvidenceEditable(report) {
 	return report.status === "new" || report.status === "inspected";
+}
+
+export function isBeforeApproval(report) {
+	return isEvidenceEditable(report) || report.status === "submitted";
+}
+
+export function isAwaitingCollection(report) {
+	return report.status === "approved" || report.status === "scheduled";
 }
 
 export function isOperationOpen(operation) {

@@ -1,13 +1,13 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 
-import { useWorkspace } from "../context/SessionContext";
 import { normalizeSearchText } from "../domain/search";
 import { getRetentionCutoff, TERMINAL_STATUSES } from "../domain/statuses";
+import { useArchivePages } from "./useArchivePages";
 import { useIsOnline } from "./useSyncStatus";
 
 const DEBOUNCE_DELAY_MS = 350;
 const MIN_QUERY_LENGTH = 2;
+const NO_REPORTS = [];
 
 function useDebouncedValue(value) {
 	const [debouncedValue, setDebouncedValue] = useState(value);
@@ -31,7 +31,6 @@ function getSearchState({ isApplicable, isOnline, search }) {
  * `state` is "inactive", "offline", "searching", "failed", "hasMore" or "complete".
  */
 export function useArchiveSearch(query, filter) {
-	const { api } = useWorkspace();
 	const isOnline = useIsOnline();
 	const isTyping = useDebouncedValue(query) !== query;
 	const status = filter === "all" ? undefined : filter;
@@ -39,21 +38,14 @@ export function useArchiveSearch(query, filter) {
 		normalizeSearchText(query).length >= MIN_QUERY_LENGTH &&
 		(!status || TERMINAL_STATUSES.includes(status));
 
-	const search = useInfiniteQuery({
+	const search = useArchivePages({
 		queryKey: ["archiveSearch", query, status],
 		enabled: isApplicable && isOnline && !isTyping,
-		initialPageParam: 0,
-		queryFn: ({ pageParam: offset }) =>
-			api.reports.searchArchive({ query, status, offset, endedTo: getRetentionCutoff() }),
-		getNextPageParam: (page, pages, offset) => (page.hasMore ? offset + page.reports.length : null),
+		getFilter: () => ({ query, status, endedTo: getRetentionCutoff() }),
 	});
-	const reports = useMemo(
-		() => search.data?.pages.flatMap((page) => page.reports) ?? [],
-		[search.data],
-	);
 
 	return {
-		reports,
+		reports: search.data ?? NO_REPORTS,
 		state: getSearchState({ isApplicable, isOnline, search }),
 		loadMore: () => search.fetchNextPage(),
 		retry: () => search.refetch(),

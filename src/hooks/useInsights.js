@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useInfiniteQuery } from "@tanstack/react-query";
 
 import { useWorkspace } from "../context/SessionContext";
 import { useAction } from "./useAction";
+import { useArchivePages } from "./useArchivePages";
 import { useScreenQuery } from "./useScreenQuery";
 import { useShareDocument } from "./useShareDocument";
 
@@ -13,21 +13,11 @@ export function useInsights() {
 	return useScreenQuery({ queryKey: ["insights"], queryFn: api.insights.getInsights });
 }
 
-// A report that arrives between two pages shifts the offsets, which repeats a row.
-function listUniqueReports({ pages }) {
-	const reports = pages.flatMap((page) => page.reports);
-	return [...new Map(reports.map((report) => [report.id, report])).values()];
-}
-
 /** An infinite query whose `data` is the reports that match the archive's `filter`. */
 export function useFilteredReports(filter) {
-	const { api } = useWorkspace();
-	return useInfiniteQuery({
+	return useArchivePages({
 		queryKey: ["filteredReports", filter],
-		initialPageParam: 0,
-		queryFn: ({ pageParam: offset }) => api.reports.searchArchive({ ...filter, offset }),
-		getNextPageParam: (page, pages, offset) => (page.hasMore ? offset + page.reports.length : null),
-		select: listUniqueReports,
+		getFilter: () => filter,
 		subscribed: useIsFocused(),
 		gcTime: LIST_CACHE_TIME_MS,
 	});

@@ -5,7 +5,7 @@ import { useIsOnline } from "./useSyncStatus";
 
 /**
  * Returns a local URI for `media`, downloading it if needed. `variant` is "thumbnail" or "full".
- * Until a full photo is on the phone, its thumbnail stands in.
+ * Until a full photo is on the phone, its thumbnail is the fallback.
  */
 export function useMediaUri(media, variant) {
 	const { mediaFiles } = useWorkspace();

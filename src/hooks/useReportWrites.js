@@ -2,14 +2,14 @@ import { useWorkspace } from "../context/SessionContext";
 import { useAction } from "./useAction";
 import { useIdempotencyKey } from "./useIdempotencyKey";
 
-/** `send(reportsApi, request, key)` resolves with the report. The screen shows the action's error. */
+/** `send(api, request, key)` resolves with the report. The screen shows the action's error. */
 function useReportWrite(send, successMessage) {
 	const { api, store, sync } = useWorkspace();
 	const getKey = useIdempotencyKey();
 
 	async function writeReport(request) {
 		try {
-			const report = await send(api.reports, request, getKey(request));
+			const report = await send(api, request, getKey(request));
 			await store.putReport(report);
 			return report;
 		} finally {
@@ -22,30 +22,44 @@ function useReportWrite(send, successMessage) {
 }
 
 export function useCreateReport() {
-	return useReportWrite((api, request, key) => api.createReport(request, key), "Report created");
+	return useReportWrite(
+		(api, request, key) => api.reports.createReport(request, key),
+		"Report created",
+	);
 }
 
 export function useCorrectPosition(reportId) {
 	return useReportWrite(
-		(api, request, key) => api.correctPosition(reportId, request, key),
+		(api, request, key) => api.reports.correctPosition(reportId, request, key),
 		"Position corrected",
 	);
 }
 
 export function usePlaceHold(reportId) {
 	return useReportWrite(
-		(api, request, key) => api.placeHold(reportId, request, key),
+		(api, request, key) => api.reports.placeHold(reportId, request, key),
 		"Vehicle put on hold",
 	);
 }
 
 export function useReleaseHold(reportId) {
-	return useReportWrite((api, request, key) => api.releaseHold(reportId, key), "Hold released");
+	return useReportWrite(
+		(api, request, key) => api.reports.releaseHold(reportId, key),
+		"Hold released",
+	);
 }
 
 export function useWithdrawApproval(reportId) {
 	return useReportWrite(
-		(api, request, key) => api.withdrawApproval(reportId, request, key),
+		(api, request, key) => api.reports.withdrawApproval(reportId, request, key),
 		"Approval withdrawn",
+	);
+}
+
+/** Returns an action whose `run({decision, note, version, confirmRunningNotice})` decides. */
+export function useDecideReport(reportId, { successMessage }) {
+	return useReportWrite(
+		(api, request, key) => api.inspections.decideReport(reportId, request, key),
+		successMessage,
 	);
 }

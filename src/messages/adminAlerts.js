@@ -7,7 +7,7 @@ import {
 } from "../domain/users";
 import { FEED_FAILURE_MESSAGES } from "./feed";
 import { formatCount, joinParts } from "./format";
-import { describeDeletionDeadline } from "./users";
+import { describeRemainingDays } from "./users";
 
 function createFeedAlert(feed) {
 	if (!feed || getFeedHealth(feed) !== "failing") return null;
@@ -41,7 +41,7 @@ function createDeletionAlert(requests) {
 		icon: "time",
 		tone: isDeletionDueSoon(nextRequest) ? "error" : "warning",
 		title: `${formatCount(openRequests.length, "account")} to delete`,
-		subtitle: joinParts(nextRequest.userDisplayName, describeDeletionDeadline(nextRequest)),
+		subtitle: joinParts(nextRequest.userDisplayName, describeRemainingDays(nextRequest)),
 	};
 }
 

@@ -62,12 +62,12 @@ function listOutcomeFacts({ occurredAt, destination }) {
 	return [`On site ${formatDateTime(occurredAt)}`, destination && `Taken to ${destination}`];
 }
 
-const getStatusLook = (status) => ({ icon: STATUS_OPTIONS[status].icon, tone: status });
+const getStatusAppearance = (status) => ({ icon: STATUS_OPTIONS[status].icon, tone: status });
 
 /** By event type: its icon and tone, and `describe(event)`, which returns `{action, facts?}`. */
 const EVENT_TYPES = {
 	report_created: {
-		...getStatusLook("new"),
+		...getStatusAppearance("new"),
 		describe: ({ details }) => ({
 			action:
 				details.source === "field" ? "reported the vehicle in the field" : "reported the vehicle",
@@ -144,15 +144,15 @@ const EVENT_TYPES = {
 		}),
 	},
 	inspected: {
-		...getStatusLook("inspected"),
+		...getStatusAppearance("inspected"),
 		describe: () => ({ action: "inspected the vehicle" }),
 	},
 	submitted: {
-		...getStatusLook("submitted"),
+		...getStatusAppearance("submitted"),
 		describe: () => ({ action: "submitted the report for approval" }),
 	},
 	approved: {
-		...getStatusLook("approved"),
+		...getStatusAppearance("approved"),
 		describe: ({ details: { noticeExpiresAt } }) => ({
 			action: "approved collection",
 			facts: [noticeExpiresAt && `The notice was running until ${formatDate(noticeExpiresAt)}`],
@@ -169,7 +169,7 @@ const EVENT_TYPES = {
 		describe: () => ({ action: "withdrew the approval" }),
 	},
 	closed: {
-		...getStatusLook("closed_invalid"),
+		...getStatusAppearance("closed_invalid"),
 		describe: ({ details }) => ({
 			action: details.duplicateOfId
 				? `closed the report as a duplicate of ${details.referenceNumber}`
@@ -181,7 +181,7 @@ const EVENT_TYPES = {
 		}),
 	},
 	scheduled: {
-		...getStatusLook("scheduled"),
+		...getStatusAppearance("scheduled"),
 		describe: ({ details }) => ({
 			action: `scheduled collection for ${formatDate(parseISO(details.date))}`,
 		}),
@@ -202,7 +202,7 @@ const EVENT_TYPES = {
 		}),
 	},
 	collected: {
-		...getStatusLook("collected"),
+		...getStatusAppearance("collected"),
 		describe: ({ details }) => ({
 			action: "collected the vehicle",
 			facts: listOutcomeFacts(details),
@@ -217,7 +217,7 @@ const EVENT_TYPES = {
 		}),
 	},
 	not_found: {
-		...getStatusLook("not_found"),
+		...getStatusAppearance("not_found"),
 		describe: ({ details }) => ({
 			action: "did not find the vehicle",
 			facts: listOutcomeFacts(details),

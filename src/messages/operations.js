@@ -1,3 +1,4 @@
+import { isToday } from "date-fns/isToday";
 import { parseISO } from "date-fns/parseISO";
 
 import { getNextDate } from "../domain/schedule";
@@ -52,8 +53,7 @@ export function formatSchedule(operation) {
 
 export function formatLastSync(syncedAt) {
 	if (!syncedAt) return "Not synced yet";
-	const isToday = formatDate(syncedAt) === formatDate(new Date());
-	return `Last synced ${isToday ? formatTime(syncedAt) : formatDateTime(syncedAt)}`;
+	return `Last synced ${isToday(syncedAt) ? formatTime(syncedAt) : formatDateTime(syncedAt)}`;
 }
 
 /** Names a vehicle in a list or an accessibility label. */

@@ -35,7 +35,7 @@ export const INVITE_STATE_OPTIONS = {
 	},
 };
 
-export function describeDeletionDeadline(request) {
+export function describeRemainingDays(request) {
 	const dayCount = countRemainingDays(request);
 	return dayCount === 0 ? "Due now" : `${formatCount(dayCount, "day")} left`;
 }

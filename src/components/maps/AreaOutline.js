@@ -2,7 +2,7 @@ import { memo } from "react";
 
 import { useAppearance } from "../../context/AppearanceContext";
 import { useAdapters } from "../../context/ServicesContext";
-import { convertRingToPositions } from "../../domain/geo";
+import { convertRingToPositions, listRings } from "../../domain/geo";
 import { useArea } from "../../hooks/useArea";
 
 /** The intervention area's boundary, as a child of a map. */
@@ -13,7 +13,7 @@ export const AreaOutline = memo(function AreaOutline() {
 	if (!area) return null;
 
 	// An additional ring is an island or a hole, so only a single ring is certain to be all inside.
-	const rings = [area.polygon, ...area.additionalRings];
+	const rings = listRings(area);
 	return rings.map((ring, index) => (
 		<Polygon
 			key={index}

@@ -14,8 +14,8 @@ import { ReportGate } from "../../components/reports/ReportGate";
 import { useSession } from "../../context/SessionContext";
 import { findDecisionBlocker } from "../../domain/approvals";
 import { getNoticeState } from "../../domain/notice";
-import { useDecideReport } from "../../hooks/useDecideReport";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
+import { useDecideReport } from "../../hooks/useReportWrites";
 import { DECISION_BLOCKER_MESSAGES, DECISION_OPTIONS } from "../../messages/approvals";
 import { getErrorMessage } from "../../messages/errors";
 import { STATUS_OPTIONS } from "../../messages/options";
@@ -56,7 +56,7 @@ function DecisionForm({ report, decision }) {
 	const isSubmitted = report.status === "submitted";
 	const isBusy = decide.isRunning || isSaved;
 	const change = isBusy ? null : describeChange(report, shownReport);
-	// The server's clock has the last word on whether the notice has ended.
+	// The server's clock determines whether the notice has ended.
 	const isNoticeRunning =
 		getNoticeState(shownReport) === "running" || decide.error?.code === "notice_running";
 

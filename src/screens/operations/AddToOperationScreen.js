@@ -21,7 +21,7 @@ import { OPERATION_STATUS_OPTIONS } from "../../messages/options";
 
 const TITLE = "Add to operation";
 
-function hasRoom(operation) {
+function canAddStop(operation) {
 	return !operation.isFinished && operation.reportIds.length < MAX_STOP_COUNT;
 }
 
@@ -37,7 +37,7 @@ function buildOption(operation) {
 
 function OperationChoice({ report }) {
 	const navigation = useNavigation();
-	const operations = sortBySchedule(useOperations().filter(hasRoom));
+	const operations = sortBySchedule(useOperations().filter(canAddStop));
 	const [selectedId, setSelectedId] = useState(null);
 	const selectedOperation = operations.find(({ id }) => id === selectedId);
 	const save = useSaveOperation({

@@ -12,7 +12,7 @@ import { spacing } from "../../theme/metrics";
 const REGION_SCALE = 2;
 const CARD_OVERLAP = 20;
 
-function getPinLook({ state, number }, isNext, colors) {
+function getPinProps({ state, number }, isNext, colors) {
 	if (state === "pending") {
 		const fill = isNext ? colors.primary : colors.pins.scheduled;
 		return { fill, text: String(number), size: isNext ? 36 : 28, zIndex: isNext ? 2 : 1 };
@@ -44,7 +44,7 @@ export function RouteMap({ stops, nextStop }) {
 						key={stop.reportId}
 						position={positions[index]}
 						label={`Pin ${stop.number}`}
-						{...getPinLook(stop, stop === nextStop, colors)}
+						{...getPinProps(stop, stop === nextStop, colors)}
 					/>
 				))}
 			</AppMap>

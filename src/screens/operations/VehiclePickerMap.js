@@ -30,7 +30,9 @@ export function VehiclePickerMap({ reports, selectedIds, onToggle }) {
 				<AreaOutline />
 				{reports.map(({ id, lat, lng, address }) => {
 					const number = selectedIds.indexOf(id) + 1;
-					const look = number ? { fill: colors.primary, text: String(number), zIndex: 1 } : {};
+					const selectionProps = number
+						? { fill: colors.primary, text: String(number), zIndex: 1 }
+						: {};
 					return (
 						<MapPin
 							key={id}
@@ -38,7 +40,7 @@ export function VehiclePickerMap({ reports, selectedIds, onToggle }) {
 							position={{ lat, lng }}
 							label={number ? `${address}, stop ${number}` : address}
 							onPress={() => pressPin(id)}
-							{...look}
+							{...selectionProps}
 						/>
 					);
 				})}

@@ -10,7 +10,7 @@ export function createAreaApi(http) {
 		updateArea: (request) => http.put("/area", request),
 		/** @returns {Promise<Schemas["BoundaryPreviewResponse"]>} */
 		previewBoundary: (boundary) => http.post("/area/boundary-preview", boundary),
-		/** @returns {Promise<Schemas["BoundaryRings"]>} */
+		/** @returns {Promise<Schemas["BoundaryRings-Output"]>} */
 		importBoundary: (file) => http.upload("/area/boundary-import", file),
 		/** @returns {Promise<Schemas["AddressImportResponse"]>} */
 		importAddresses: (file) => http.upload("/area/addresses", { ...file, method: "PUT" }),

@@ -1,4 +1,5 @@
-/** @typedef {import("./schema").components["schemas"]["DeletionRequestResponse"]} DeletionRequest */
+/** @typedef {import("./schema").components["schemas"]} Schemas */
+/** @typedef {Schemas["DeletionRequestResponse"]} DeletionRequest */
 
 export function createPrivacyApi(http) {
 	return {

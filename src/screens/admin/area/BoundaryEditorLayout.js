@@ -5,7 +5,7 @@ import { Callout } from "../../../components/feedback/Callout";
 import { IconButton } from "../../../components/IconButton";
 import { ButtonRow } from "../../../components/layout/ButtonRow";
 import { Screen } from "../../../components/layout/Screen";
-import { listRings } from "../../../domain/boundary";
+import { listRings } from "../../../domain/geo";
 import { useBoundaryImport } from "../../../hooks/useAreaImports";
 import { useIsOnline } from "../../../hooks/useSyncStatus";
 import { BOUNDARY_ERROR_MESSAGES, getCauseMessage } from "../../../messages/area";

@@ -10,7 +10,7 @@ import { Row } from "../../../components/layout/Row";
 import { isDeletionDueSoon } from "../../../domain/users";
 import { useCompleteDeletionRequest } from "../../../hooks/useDeletionRequests";
 import { formatDate } from "../../../messages/format";
-import { describeDeletionDeadline, USER_ERROR_MESSAGES } from "../../../messages/users";
+import { describeRemainingDays, USER_ERROR_MESSAGES } from "../../../messages/users";
 
 function CompletionSheet({ request, onClose }) {
 	const completion = useCompleteDeletionRequest(request.id);
@@ -39,7 +39,7 @@ export function DeletionRequestCard({ request }) {
 						{request.userDisplayName}
 					</AppText>
 					<Badge
-						label={describeDeletionDeadline(request)}
+						label={describeRemainingDays(request)}
 						icon="time-outline"
 						tone={isDeletionDueSoon(request) ? "error" : "warning"}
 					/>

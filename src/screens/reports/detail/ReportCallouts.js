@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/feedback/Callout";
-import { isEvidenceEditable } from "../../../domain/statuses";
+import { isAwaitingCollection, isEvidenceEditable } from "../../../domain/statuses";
 import { useReportOutboxItems } from "../../../hooks/useOutbox";
 import { formatDateTime } from "../../../messages/format";
 import {
@@ -68,9 +68,8 @@ function ClosureCallout({ report: { closure, duplicateOfId } }) {
 
 /** What the user has to know before anything else about the report. */
 export function ReportCallouts({ report }) {
-	const { status, approval, hold, closure, collection, collectionFailure } = report;
+	const { approval, hold, closure, collection, collectionFailure } = report;
 	const isRejected = approval?.decision === "rejected" && isEvidenceEditable(report);
-	const isAwaitingCrew = status === "approved" || status === "scheduled";
 	return (
 		<>
 			<StatusChangeCallout report={report} />
@@ -90,7 +89,7 @@ export function ReportCallouts({ report }) {
 					message="The crew was offline and hadn't seen the change. An approver should follow this up."
 				/>
 			)}
-			{collectionFailure && isAwaitingCrew && (
+			{collectionFailure && isAwaitingCollection(report) && (
 				<Callout
 					tone="warning"
 					title={`Could not collect: ${COLLECTION_FAILURE_OPTIONS[collectionFailure.reasonCode].label}`}

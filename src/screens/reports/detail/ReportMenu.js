@@ -2,34 +2,35 @@ import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator } from "react-native-paper";
 
 import { ActionMenu } from "../../../components/feedback/ActionMenu";
-import { useShareCaseFile } from "../../../hooks/useCaseFile";
+import { useShareCaseFile } from "../../../hooks/useShareCaseFile";
 import { useIsOnline } from "../../../hooks/useSyncStatus";
 
 export function ReportMenu({ report, actionNames }) {
 	const navigation = useNavigation();
 	const isOnline = useIsOnline();
 	const shareCaseFile = useShareCaseFile();
-	const linkTo = (routeName) => () => navigation.navigate(routeName, { reportId: report.id });
+	const createOpenHandler = (routeName) => () =>
+		navigation.navigate(routeName, { reportId: report.id });
 
 	const actions = {
 		correctPosition: {
 			label: "Correct position",
 			icon: "location-outline",
-			onPress: linkTo("CorrectPosition"),
+			onPress: createOpenHandler("CorrectPosition"),
 		},
 		hold: {
 			label: "Put on hold",
 			icon: "pause-circle-outline",
 			tone: "warning",
-			onPress: linkTo("HoldReport"),
+			onPress: createOpenHandler("HoldReport"),
 		},
 		withdrawApproval: {
 			label: "Withdraw approval",
 			icon: "arrow-undo-outline",
 			tone: "error",
-			onPress: linkTo("WithdrawApproval"),
+			onPress: createOpenHandler("WithdrawApproval"),
 		},
-		history: { label: "History", icon: "time-outline", onPress: linkTo("History") },
+		history: { label: "History", icon: "time-outline", onPress: createOpenHandler("History") },
 		shareCaseFile: {
 			label: "Share case file",
 			icon: "share-outline",

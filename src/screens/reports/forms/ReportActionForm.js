@@ -33,7 +33,7 @@ export function ReportActionForm({
 	const navigation = useNavigation();
 	const isSettling = isActionSettling(form, action);
 	const actionError = action.error && getErrorMessage(action.error);
-	const problem = isSettling ? null : (blocker ?? actionError);
+	const errorMessage = isSettling ? null : (blocker ?? actionError);
 	const SubmitButton = worksOffline ? Button : OnlineButton;
 
 	async function submitValues(values) {
@@ -45,8 +45,8 @@ export function ReportActionForm({
 
 	const footer = (
 		<>
-			{problem && <Callout tone="error" message={problem} />}
-			{warning && !problem && (
+			{errorMessage && <Callout tone="error" message={errorMessage} />}
+			{warning && !errorMessage && (
 				<AppText variant="secondaryStrong" color="warning" isCentered>
 					{warning}
 				</AppText>

@@ -47,12 +47,12 @@ export function ReportMapView({ area, matches, onOpen, children }) {
 	const selectReports = useCallback((reports) => setSelectedIds(reports.map(({ id }) => id)), []);
 	const clearSelection = useCallback(() => setSelectedIds(NO_SELECTION), []);
 
-	const revealSelectedPin = useEffectEvent(() => {
+	const panToSelectedPin = useEffectEvent(() => {
 		if (selectedReports.length === 0) return;
 		const lat = selectedReports[0].lat - SELECTED_PIN_OFFSET * region.latDelta;
 		if (lat < region.lat) mapRef.current.animateToRegion({ ...region, lat });
 	});
-	useEffect(() => revealSelectedPin(), [selectedIds]);
+	useEffect(() => panToSelectedPin(), [selectedIds]);
 
 	function openCluster(cluster) {
 		const expansion = expandCluster(index, cluster, region);
