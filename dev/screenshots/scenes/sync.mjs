@@ -47,7 +47,7 @@ async function saveDrawing(page) {
 
 async function openSync(page) {
 	await page.getByRole("tab", { name: "Settings" }).click();
-	await pressButton(page, /^Sync /);
+	await pressButton(page, /^Sync/);
 }
 
 async function leaveReportForSync(page) {
@@ -122,7 +122,11 @@ export const scenes = [
 		await queueVisit(page, report);
 		await leaveReportForSync(page);
 		await page.evaluate(
-			() => void window.fakeDevice.stubResponses({ path: /sheet$/, count: 99 }, { status: 503 }),
+			() =>
+				void window.fakeDevice.stubResponses(
+					{ path: /sheet$/, count: 99 },
+					{ status: 503, body: {} },
+				),
 		);
 		await setConnected(page, true);
 		await pressButton(page, /^Damage drawing, /);
