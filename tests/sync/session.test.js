@@ -89,3 +89,12 @@ test("the next launch completes a sign-out that was killed halfway", async () =>
 	expect(client.session.state.get().status).toBe("signedOut");
 	expect(listUserData()).toEqual([]);
 });
+
+test("switching accounts revokes the previous user's refresh token", async () => {
+	const refreshToken = client.device.tables.secureStore.get("kerbline.refreshToken");
+	const logOut = jest.spyOn(client.session.publicApi.auth, "logOut");
+
+	await client.signIn(area.approver);
+
+	expect(logOut).toHaveBeenCalledWith(refreshToken);
+});

@@ -70,6 +70,11 @@ export function createSession({ adapters, location }) {
 		await setUser(await connection.api.auth.getCurrentUser());
 	}
 
+	/** Signing out works offline: the token is deleted on the phone and then expires on the server. */
+	function revokeRefreshToken() {
+		publicApi.auth.logOut(connection.credentials.getRefreshToken()).catch(() => {});
+	}
+
 	/** A cached user without tokens marks a sign-out that was interrupted; `restore` completes it. */
 	async function closeSession({ workspace = state.get().workspace, keepsEdits, endReason = null }) {
 		connection?.controller.abort();
@@ -107,6 +112,7 @@ export function createSession({ adapters, location }) {
 		begin: (tokens) =>
 			runExclusive(async () => {
 				const user = await fetchTokenOwner(tokens);
+				if (state.get().user) revokeRefreshToken();
 				// The cached user is removed first and written last, so it always matches the tokens.
 				await closeSession({ keepsEdits: true });
 				await saveTokens(secureStore, tokens).catch(throwStorageError);
@@ -115,8 +121,7 @@ export function createSession({ adapters, location }) {
 			}),
 
 		signOut({ keepsEdits }) {
-			// Signing out works offline. The token is deleted here and then expires on the server.
-			publicApi.auth.logOut(connection.credentials.getRefreshToken()).catch(() => {});
+			revokeRefreshToken();
 			return runExclusive(() => closeSession({ keepsEdits }));
 		},
 
