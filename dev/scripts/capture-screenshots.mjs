@@ -14,7 +14,24 @@ const VARIANTS = [
 	{ name: "light", colorScheme: "light", width: 390, height: 844 },
 	{ name: "dark", colorScheme: "dark", width: 390, height: 844 },
 	{ name: "320", colorScheme: "light", width: 320, height: 640, isForMainScenes: true },
+	{ name: "large-text", colorScheme: "light", width: 390, height: 844, isForMainScenes: true },
 ];
+
+/** Runs in the page and approximates a 200% system font scale, which leaves icons as they are. */
+function doubleTextSize() {
+	const styles = [...document.querySelectorAll("[dir=auto], input, textarea")]
+		.map((element) => ({ element, computedStyle: getComputedStyle(element) }))
+		.filter(({ computedStyle }) => computedStyle.fontFamily.includes("Inter"))
+		.map(({ element, computedStyle: { fontSize, lineHeight } }) => ({
+			element,
+			fontSize,
+			lineHeight,
+		}));
+	for (const { element, fontSize, lineHeight } of styles) {
+		element.style.fontSize = `calc(${fontSize} * 2)`;
+		element.style.lineHeight = `calc(${lineHeight} * 2)`;
+	}
+}
 
 function reportProblem(scenePath, problem) {
 	console.error(`${scenePath}: ${problem}`);
@@ -36,6 +53,7 @@ async function captureScene(preview, feature, scene) {
 			if (isForMainScenes && !scene.isMain) continue;
 			await page.emulateMedia({ colorScheme });
 			await page.setViewportSize({ width, height });
+			if (name === "large-text") await page.evaluate(doubleTextSize);
 			await page.waitForTimeout(RENDER_DELAY_MS);
 			imagePaths.push(path.join(OUTPUT_DIRECTORY, `${scenePath}-${name}.png`));
 			await page.screenshot({ path: imagePaths.at(-1) });
