@@ -22,7 +22,8 @@ export function MapPin({ status, fill, icon, text, size = 32, label, ...markerPr
 			accessibilityLabel={label}
 			{...markerProps}
 		>
-			<View style={styles.target}>
+			{/* A marker takes the size of its first native child, so this one must not be flattened. */}
+			<View collapsable={false} style={styles.target}>
 				<View style={[styles.pin, surface]}>
 					{text ? (
 						<AppText variant="badge" color="onPrimary" allowFontScaling={false} style={styles.text}>
