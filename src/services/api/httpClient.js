@@ -46,12 +46,14 @@ export function createHttpClient({ adapters, credentials, signal }) {
 		return sendWithToken(await credentials.refreshAccessToken(accessToken));
 	}
 
-	function readBody(status, text) {
+	function readBody(status, text, declaresJson = false) {
 		const body = parseJson(text);
-		if (status < 200 || status >= 300) throw new ApiError(status, body);
-		if (text && body === null && text !== "null") {
+		const isSuccess = status >= 200 && status < 300;
+		const expectsJson = declaresJson || (isSuccess && text);
+		if (expectsJson && body === null && text !== "null") {
 			throwNetworkError(new Error("the response body is not JSON"));
 		}
+		if (!isSuccess) throw new ApiError(status, body);
 		return body;
 	}
 
@@ -65,7 +67,10 @@ export function createHttpClient({ adapters, credentials, signal }) {
 				headers: { ...headers, "Idempotency-Key": idempotencyKey },
 			}),
 		);
-		return readBody(response.status, response.data);
+		// On Android, expo/fetch resolves with the bytes received so far when a connection drops.
+		const declaresJson =
+			response.headers["content-type"]?.includes("json") && response.status !== 204;
+		return readBody(response.status, response.data, declaresJson);
 	}
 
 	return {
