@@ -5,8 +5,7 @@ import { parseISO } from "date-fns/parseISO";
 
 const DEFAULT_WINDOW = { windowStart: "08:00", windowEnd: "12:00" };
 
-/** Returns the `{date, time}` that clocks in `timeZone` show. */
-export function getZonedClock(timeZone, now = new Date()) {
+function formatZonedClock(timeZone, now) {
 	// @date-fns/tz needs Intl polyfills on Hermes; these options do not.
 	const parts = new Intl.DateTimeFormat("en-GB", {
 		timeZone,
@@ -21,6 +20,16 @@ export function getZonedClock(timeZone, now = new Date()) {
 		parts.map(({ type, value }) => [type, value]),
 	);
 	return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+/** Returns the `{date, time}` in `timeZone`, or in the phone's zone if it does not know that name. */
+export function getZonedClock(timeZone, now = new Date()) {
+	try {
+		return formatZonedClock(timeZone, now);
+	} catch {
+		// Hermes uses the phone's zone list, which can lack a recent name such as Europe/Kyiv.
+		return { date: serializeDate(now), time: format(now, "HH:mm") };
+	}
 }
 
 export function serializeDate(date) {

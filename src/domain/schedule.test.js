@@ -8,6 +8,12 @@ test("the clock has the date of the area, not of UTC", () => {
 	expect(clock).toEqual({ date: "2027-01-11", time: "00:05" });
 });
 
+test("the clock uses the phone's time zone when the area's is unknown to it", () => {
+	const clock = getZonedClock("Europe/Unknown", new Date(2027, 0, 10, 23, 5));
+
+	expect(clock).toEqual({ date: "2027-01-10", time: "23:05" });
+});
+
 test("an overnight window is still open after midnight", () => {
 	expect(hasWindowEnded(OVERNIGHT_OPERATION, { date: "2027-02-01", time: "01:59" })).toBe(false);
 });
