@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { radii, spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
@@ -10,6 +11,7 @@ const DEFAULT_ICONS = { error: "alert-circle", warning: "warning", success: "che
 /** A tinted message inside a screen. `children` are its actions. */
 export function Callout({ tone = "accent", icon, title, message, children }) {
 	const { fill, outline } = useAppearance().colors.tones[tone];
+	useAnnouncement(tone === "error" && [title, message].filter(Boolean).join(". "));
 	return (
 		<View
 			role={tone === "error" ? "alert" : undefined}

@@ -1,9 +1,9 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 
 import { useAppearance } from "../../context/AppearanceContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { radii, spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
@@ -13,10 +13,7 @@ const HEADER_CLEARANCE = 60;
 
 function ToastCard({ tone, icon, message, isVisible }) {
 	const { colors } = useAppearance();
-
-	useEffect(() => {
-		if (isVisible && message) AccessibilityInfo.announceForAccessibility(message);
-	}, [isVisible, message]);
+	useAnnouncement(isVisible && message);
 
 	const surface = {
 		backgroundColor: colors.card,

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { useScrollToView } from "../layout/ScreenScrollView";
@@ -10,6 +11,7 @@ export function Field({ ref, label, hint, error, style, children }) {
 	const viewRef = useRef(null);
 	const scrollToView = useScrollToView();
 	useImperativeHandle(ref, () => ({ focus: () => scrollToView?.(viewRef.current) }));
+	useAnnouncement(error);
 
 	return (
 		<View ref={viewRef} collapsable={false} style={[styles.field, style]}>

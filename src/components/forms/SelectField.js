@@ -57,5 +57,11 @@ export function SelectField({ options, value, onChange, ...fieldProps }) {
 }
 
 const styles = StyleSheet.create({
-	overlay: { position: "absolute", width: "100%", height: "100%", opacity: 0 },
+	overlay: {
+		position: "absolute",
+		width: "100%",
+		height: "100%",
+		// TalkBack skips a view whose opacity is 0.
+		opacity: Platform.OS === "android" ? 0.01 : 0,
+	},
 });
