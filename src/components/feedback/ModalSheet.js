@@ -1,5 +1,5 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useEffect } from "react";
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -14,6 +14,10 @@ export function ModalSheet({ title, onClose, children }) {
 	const { colors } = useAppearance();
 	const insets = useSafeAreaInsets();
 	const isMotionReduced = useReducedMotion();
+
+	// Sheets hold no text fields, and the screen's keyboard would cover their buttons.
+	useEffect(() => Keyboard.dismiss(), []);
+
 	return (
 		<Modal
 			transparent
@@ -23,8 +27,8 @@ export function ModalSheet({ title, onClose, children }) {
 			animationType={isMotionReduced ? "none" : "fade"}
 			onRequestClose={onClose}
 		>
-			<KeyboardAvoidingView
-				behavior="padding"
+			<View
+				onAccessibilityEscape={onClose}
 				style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
 			>
 				<Pressable
@@ -47,7 +51,7 @@ export function ModalSheet({ title, onClose, children }) {
 						{children}
 					</ScrollView>
 				</View>
-			</KeyboardAvoidingView>
+			</View>
 		</Modal>
 	);
 }

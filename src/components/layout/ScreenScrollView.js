@@ -4,8 +4,8 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { spacing } from "../../theme/metrics";
 
-// Keeps a focused field and its error above the keyboard and the footer that rides on it.
-const KEYBOARD_CLEARANCE = 130;
+// Room below the caret for a field's padding and its error.
+const FIELD_CLEARANCE = 52;
 
 const ScrollToViewContext = createContext(null);
 
@@ -14,8 +14,11 @@ export function useScrollToView() {
 	return useContext(ScrollToViewContext);
 }
 
-/** `ref`, if given, is a ref object or an animated ref. */
-export function ScreenScrollView({ ref, contentStyle, children, ...props }) {
+/**
+ * `ref`, if given, is a ref object or an animated ref.
+ * `footerHeight` is the height that a footer covers above the keyboard.
+ */
+export function ScreenScrollView({ ref, footerHeight = 0, contentStyle, children, ...props }) {
 	const ownRef = useRef(null);
 	const scrollViewRef = ref ?? ownRef;
 	const contentRef = useRef(null);
@@ -32,7 +35,7 @@ export function ScreenScrollView({ ref, contentStyle, children, ...props }) {
 	return (
 		<KeyboardAwareScrollView
 			ref={scrollViewRef}
-			bottomOffset={KEYBOARD_CLEARANCE}
+			bottomOffset={footerHeight + FIELD_CLEARANCE}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={styles.container}
 			{...props}
