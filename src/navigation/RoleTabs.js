@@ -45,6 +45,8 @@ export function RoleTabs() {
 		tabBarHideOnKeyboard: true,
 		tabBarInactiveTintColor: colors.textSecondary,
 		tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+		// The bar's height is fixed, so Android would clip a scaled label. iOS never scales it.
+		tabBarAllowFontScaling: false,
 		tabBarLabelStyle: styles.label,
 		tabBarAccessibilityLabel: [badgeCounts[route.name], route.name].filter(Boolean).join(" "),
 		tabBarBadge: badgeCounts[route.name] || undefined,

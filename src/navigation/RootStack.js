@@ -21,6 +21,9 @@ import { RoleTabs } from "./RoleTabs";
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back by default, which competes with panning a map or a photo.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const MEMBER_ROUTES = {
 	Tabs: RoleTabs,
 	...REPORT_ROUTES,
@@ -66,7 +69,7 @@ export function RootStack() {
 			theme={createNavigationTheme(colors, isDark)}
 			documentTitle={{ enabled: false }}
 		>
-			<Stack.Navigator screenOptions={{ headerShown: false }}>
+			<Stack.Navigator screenOptions={SCREEN_OPTIONS}>
 				{Object.entries({ ...getRoutes(user), ...PUBLIC_ROUTES }).map(([name, component]) => (
 					<Stack.Screen key={name} name={name} component={component} />
 				))}
