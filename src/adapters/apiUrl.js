@@ -1,7 +1,7 @@
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 
 /** Validates EXPO_PUBLIC_API_URL and returns it without a trailing slash. */
-export function parseApiUrl(value, { isDevelopment }) {
+function parseApiUrl(value, { isDevelopment }) {
 	if (!/^https?:\/\//i.test(value ?? "") || !URL.canParse(value)) {
 		throw new Error(`EXPO_PUBLIC_API_URL must be an http(s) URL; got ${JSON.stringify(value)}`);
 	}
@@ -11,3 +11,6 @@ export function parseApiUrl(value, { isDevelopment }) {
 	}
 	return origin + pathname.replace(/\/+$/, "");
 }
+
+// CommonJS, because Node loads this module from metro.config.js.
+module.exports = { parseApiUrl };
