@@ -12,6 +12,10 @@ export function joinParts(...parts) {
 	return parts.filter(Boolean).join(" · ");
 }
 
+export function joinLines(...lines) {
+	return lines.filter(Boolean).join("\n");
+}
+
 /** Returns "Today" or "6 days". */
 export function formatAge(instant) {
 	const dayCount = differenceInCalendarDays(new Date(), new Date(instant));

@@ -1,11 +1,10 @@
 import { useState } from "react";
 
 import { IconButton } from "../IconButton";
-import { ListCard } from "../layout/ListCard";
-import { ListRow } from "../layout/ListRow";
+import { ActionList } from "./ActionList";
 import { ModalSheet } from "./ModalSheet";
 
-/** A header's "more" button. Each action is `{label, icon, tone?, disabledReason?, onPress}`. */
+/** A header's "more" button. `actions` are those of ActionList. */
 export function ActionMenu({ title, actions }) {
 	const [isOpen, setIsOpen] = useState(false);
 	if (actions.length === 0) return null;
@@ -20,20 +19,9 @@ export function ActionMenu({ title, actions }) {
 			<IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setIsOpen(true)} />
 			{isOpen && (
 				<ModalSheet title={title} onClose={() => setIsOpen(false)}>
-					<ListCard>
-						{actions.map((action) => (
-							<ListRow
-								key={action.label}
-								icon={action.icon}
-								tone={action.tone}
-								title={action.label}
-								subtitle={action.disabledReason}
-								isDisabled={Boolean(action.disabledReason)}
-								hasChevron={false}
-								onPress={() => selectAction(action)}
-							/>
-						))}
-					</ListCard>
+					<ActionList
+						actions={actions.map((action) => ({ ...action, onPress: () => selectAction(action) }))}
+					/>
 				</ModalSheet>
 			)}
 		</>

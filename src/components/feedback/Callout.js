@@ -4,12 +4,13 @@ import { useAppearance } from "../../context/AppearanceContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { radii, spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
+import { Button } from "../Button";
 import { Icon } from "../Icon";
 
 const DEFAULT_ICONS = { error: "alert-circle", warning: "warning", success: "checkmark-circle" };
 
-/** A tinted message inside a screen. `children` are its actions. */
-export function Callout({ tone = "accent", icon, title, message, children }) {
+/** A tinted message inside a screen. `action` is the props of its button. */
+export function Callout({ tone = "accent", icon, title, message, action, children }) {
 	const { fill, outline } = useAppearance().colors.tones[tone];
 	useAnnouncement(tone === "error" && [title, message].filter(Boolean).join(". "));
 	return (
@@ -25,6 +26,7 @@ export function Callout({ tone = "accent", icon, title, message, children }) {
 					</AppText>
 				) : null}
 				{message ? <AppText variant={title ? "secondary" : "body"}>{message}</AppText> : null}
+				{action && <Button variant="secondary" isCompact {...action} />}
 				{children}
 			</View>
 		</View>

@@ -4,7 +4,6 @@ import { RefreshControl } from "react-native";
 import { useAppearance } from "../../context/AppearanceContext";
 import { useIsOnline } from "../../hooks/useSyncStatus";
 import { getErrorMessage } from "../../messages/errors";
-import { Button } from "../Button";
 import { Callout } from "../feedback/Callout";
 import { QueryContent } from "../feedback/QueryContent";
 import { Screen } from "./Screen";
@@ -40,9 +39,8 @@ export function QueryScreen({ query, errorTitle, children, ...screenProps }) {
 					tone="warning"
 					title="This may be out of date"
 					message={getErrorMessage(query.error)}
-				>
-					<Button label="Retry" variant="secondary" isCompact onPress={refreshQuery} />
-				</Callout>
+					action={{ label: "Retry", onPress: refreshQuery }}
+				/>
 			)}
 			<QueryContent query={query} errorTitle={errorTitle}>
 				{children}

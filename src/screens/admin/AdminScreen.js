@@ -1,4 +1,3 @@
-import { Button } from "../../components/Button";
 import { Callout } from "../../components/feedback/Callout";
 import { ListCard } from "../../components/layout/ListCard";
 import { ListRow } from "../../components/layout/ListRow";
@@ -36,15 +35,12 @@ function LoadFailure({ queries }) {
 			tone="error"
 			title="Some of this couldn't be loaded"
 			message={getErrorMessage(failedQueries[0].error)}
-		>
-			<Button
-				label="Retry"
-				variant="secondary"
-				isCompact
-				isLoading={failedQueries.some((query) => query.isFetching)}
-				onPress={() => failedQueries.forEach((query) => query.refetch())}
-			/>
-		</Callout>
+			action={{
+				label: "Retry",
+				isLoading: failedQueries.some((query) => query.isFetching),
+				onPress: () => failedQueries.forEach((query) => query.refetch()),
+			}}
+		/>
 	);
 }
 

@@ -19,9 +19,12 @@ function ListFooter({ query }) {
 	if (query.isFetchingNextPage) return <SkeletonList rowCount={1} />;
 	if (!query.isFetchNextPageError) return null;
 	return (
-		<Callout tone="error" title="Couldn't load more" message={getErrorMessage(query.error)}>
-			<Button label="Retry" variant="secondary" isCompact onPress={() => query.fetchNextPage()} />
-		</Callout>
+		<Callout
+			tone="error"
+			title="Couldn't load more"
+			message={getErrorMessage(query.error)}
+			action={{ label: "Retry", onPress: () => query.fetchNextPage() }}
+		/>
 	);
 }
 

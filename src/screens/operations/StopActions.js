@@ -1,5 +1,4 @@
-import { ListCard } from "../../components/layout/ListCard";
-import { ListRow } from "../../components/layout/ListRow";
+import { ActionList } from "../../components/feedback/ActionList";
 import { ReportSummary } from "../../components/reports/ReportSummary";
 import { moveId } from "../../domain/operations";
 import { StopStateBadge } from "./StopStateBadge";
@@ -18,23 +17,12 @@ export function buildMoveActions(reportIds, reportId, onReorder) {
 	].filter(Boolean);
 }
 
-/** A sheet's content: the vehicle, then each `{label, icon, tone?, disabledReason?, onPress}`. */
+/** A sheet's content: the vehicle, then its `actions`. */
 export function StopActions({ stop, actions }) {
 	return (
 		<>
 			{stop.report && <ReportSummary report={stop.report} badge={<StopStateBadge stop={stop} />} />}
-			<ListCard>
-				{actions.map(({ label, disabledReason, ...action }) => (
-					<ListRow
-						key={label}
-						title={label}
-						subtitle={disabledReason}
-						isDisabled={Boolean(disabledReason)}
-						hasChevron={false}
-						{...action}
-					/>
-				))}
-			</ListCard>
+			<ActionList actions={actions} />
 		</>
 	);
 }

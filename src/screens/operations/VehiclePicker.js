@@ -9,9 +9,9 @@ import { SelectionCard } from "../../components/forms/SelectionCard";
 import { Icon } from "../../components/Icon";
 import { Screen } from "../../components/layout/Screen";
 import { StackHeader } from "../../components/layout/StackHeader";
+import { ListMapSwitch } from "../../components/maps/ListMapSwitch";
 import { HazardBadges } from "../../components/reports/HazardBadges";
 import { ReportSummary } from "../../components/reports/ReportSummary";
-import { SegmentedControl } from "../../components/SegmentedControl";
 import { useAppearance } from "../../context/AppearanceContext";
 import { useAdapters } from "../../context/ServicesContext";
 import { MAX_STOP_COUNT } from "../../domain/operations";
@@ -20,7 +20,6 @@ import { radii, spacing } from "../../theme/metrics";
 import { VehiclePickerMap } from "./VehiclePickerMap";
 
 const TITLE = "Choose vehicles";
-const VIEW_OPTIONS = { list: { label: "List", icon: "list" }, map: { label: "Map", icon: "map" } };
 
 function VehicleOption({ report, isSelected, onToggle }) {
 	const { colors } = useAppearance();
@@ -77,15 +76,7 @@ export function VehiclePicker({ reports, selectedIds, onChange, onClose }) {
 		onChange(isSelected ? selectedIds.filter((id) => id !== reportId) : [...selectedIds, reportId]);
 	}
 
-	const viewControl = reports.length > 0 && (
-		<SegmentedControl
-			label="View"
-			options={VIEW_OPTIONS}
-			value={view}
-			onChange={setView}
-			isIconOnly
-		/>
-	);
+	const viewControl = reports.length > 0 && <ListMapSwitch value={view} onChange={setView} />;
 	const footer = (
 		<>
 			<AppText variant="secondaryStrong" color={isFull ? "warning" : "textSecondary"} isCentered>

@@ -1,11 +1,9 @@
 import { useEffect, useMemo } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
-import { Button } from "../../components/Button";
-import { Callout } from "../../components/feedback/Callout";
 import { FormField } from "../../components/forms/FormField";
 import { Card } from "../../components/layout/Card";
-import { useAdapters } from "../../context/ServicesContext";
+import { GpsFailureCallout } from "../../components/maps/LocationCallouts";
 import { listNearbyReports, NEARBY_RADIUS_METRES } from "../../domain/duplicates";
 import { useGpsFix } from "../../hooks/useGpsFix";
 import { useReports } from "../../hooks/useReports";
@@ -16,30 +14,6 @@ import { PositionField } from "./forms/PositionField";
 import { isActionSettling, ReportActionForm } from "./forms/ReportActionForm";
 import { RelatedReportCard } from "./RelatedReportCard";
 import { RelatedReportList } from "./RelatedReportList";
-
-function GpsCallout({ gps: { status, retry } }) {
-	const { linking } = useAdapters();
-	if (status === "denied") {
-		return (
-			<Callout tone="warning" title="Location is off" message="Set the position on the map.">
-				<Button
-					label="Open settings"
-					variant="secondary"
-					isCompact
-					onPress={() => linking.openSettings()}
-				/>
-			</Callout>
-		);
-	}
-	if (status === "slow") {
-		return (
-			<Callout tone="warning" title="No GPS signal yet" message="Set the position on the map.">
-				<Button label="Try GPS again" variant="secondary" isCompact onPress={retry} />
-			</Callout>
-		);
-	}
-	return null;
-}
 
 export function NewReportScreen({ navigation }) {
 	const form = useForm({ defaultValues: { position: null, address: "" } });
@@ -76,7 +50,7 @@ export function NewReportScreen({ navigation }) {
 			onSubmit={saveReport}
 			onSuccess={(report) => navigation.replace("ReportDetail", { reportId: report.id })}
 		>
-			<GpsCallout gps={gps} />
+			<GpsFailureCallout fix={gps} message="Set the position on the map." />
 			<Card>
 				<FormField
 					as={PositionField}

@@ -2,11 +2,11 @@ import { useForm } from "react-hook-form";
 
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/layout/Card";
+import { HoldCallout } from "../../components/reports/HoldCallout";
 import { ReportGate } from "../../components/reports/ReportGate";
 import { ReportSummary } from "../../components/reports/ReportSummary";
 import { isReportOpen } from "../../domain/statuses";
 import { useReleaseHold } from "../../hooks/useReportWrites";
-import { HoldCallout } from "./detail/ReportCallouts";
 import { ReportActionForm } from "./forms/ReportActionForm";
 
 const TITLE = "Release hold";

@@ -3,6 +3,7 @@ import { SkeletonList } from "../../components/feedback/SkeletonList";
 import { Screen } from "../../components/layout/Screen";
 import { EvidenceSections } from "../../components/reports/EvidenceSections";
 import { ReportGate } from "../../components/reports/ReportGate";
+import { SiteVisits } from "../../components/reports/SiteVisits";
 import { OutboxAlerts } from "../../components/sync/OutboxAlerts";
 import { useSession } from "../../context/SessionContext";
 import { arrangeActions, findQueuedStatusChange } from "../../domain/actions";
@@ -17,7 +18,6 @@ import { ReportCallouts } from "./detail/ReportCallouts";
 import { ReportFooter } from "./detail/ReportFooter";
 import { ReportMenu } from "./detail/ReportMenu";
 import { ResidentReport } from "./detail/ResidentReport";
-import { SiteVisits } from "./detail/SiteVisits";
 import { SummaryCard } from "./detail/SummaryCard";
 import { RelatedReports } from "./RelatedReports";
 

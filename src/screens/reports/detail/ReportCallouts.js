@@ -1,19 +1,16 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/feedback/Callout";
+import { HoldCallout } from "../../../components/reports/HoldCallout";
 import { isAwaitingCollection, isEvidenceEditable } from "../../../domain/statuses";
 import { useReportOutboxItems } from "../../../hooks/useOutbox";
-import { formatDateTime } from "../../../messages/format";
+import { formatDateTime, joinLines } from "../../../messages/format";
 import {
 	CLOSE_REASON_OPTIONS,
 	COLLECTION_FAILURE_OPTIONS,
-	HOLD_REASON_OPTIONS,
 	STATUS_OPTIONS,
 } from "../../../messages/options";
-
-const joinLines = (...lines) => lines.filter(Boolean).join("\n");
 
 /** Announces a status change that the user did not make, while they are looking at the report. */
 function StatusChangeCallout({ report: { id, status } }) {
@@ -31,38 +28,17 @@ function StatusChangeCallout({ report: { id, status } }) {
 	return <Callout icon="sync" message={`This report has changed from ${from} to ${to}.`} />;
 }
 
-export function HoldCallout({ hold }) {
-	return (
-		<Callout
-			tone="error"
-			icon="pause-circle"
-			title={`On hold: ${HOLD_REASON_OPTIONS[hold.reasonCode].label}`}
-			message={joinLines(
-				hold.note,
-				`Since ${formatDateTime(hold.at)}. Only an approver can release it.`,
-			)}
-		/>
-	);
-}
-
 function ClosureCallout({ report: { closure, duplicateOfId } }) {
 	const navigation = useNavigation();
+	const openMainReport = () => navigation.push("ReportDetail", { reportId: duplicateOfId });
 	return (
 		<Callout
 			tone="neutral"
 			icon="ban"
 			title={`Closed: ${CLOSE_REASON_OPTIONS[closure.reasonCode].label}`}
 			message={closure.note}
-		>
-			{duplicateOfId && (
-				<Button
-					label="Open the main report"
-					variant="secondary"
-					isCompact
-					onPress={() => navigation.push("ReportDetail", { reportId: duplicateOfId })}
-				/>
-			)}
-		</Callout>
+			action={duplicateOfId && { label: "Open the main report", onPress: openMainReport }}
+		/>
 	);
 }
 

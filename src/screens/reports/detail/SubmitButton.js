@@ -4,6 +4,7 @@ import { useState } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { ModalSheet } from "../../../components/feedback/ModalSheet";
+import { findEditRoute } from "../../../components/sync/editRoutes";
 import { useAdapters } from "../../../context/ServicesContext";
 import { listMissingFields } from "../../../domain/submission";
 import { useEnqueue } from "../../../hooks/useOutbox";
@@ -11,17 +12,17 @@ import { useReportDrafts } from "../../../hooks/useReportDrafts";
 import { formatMissingFields } from "../../../messages/reports";
 import { showErrorToast } from "../../../utils/toasts";
 
-const DRAFT_FORMS = {
-	sheet: { routeName: "VehicleSheet", name: "the vehicle sheet" },
-	offence: { routeName: "Offence", name: "an offence" },
-	drawing: { routeName: "Drawing", name: "the damage drawing" },
+const DRAFT_NAMES = {
+	sheet: "the vehicle sheet",
+	offence: "an offence",
+	drawing: "the damage drawing",
 };
 
 /** Stays enabled on an incomplete report, and then leads to what is missing. */
 export function SubmitButton({ report, style }) {
 	const navigation = useNavigation();
 	const { haptics } = useAdapters();
-	const drafts = useReportDrafts(report.id).filter(({ type }) => type in DRAFT_FORMS);
+	const drafts = useReportDrafts(report.id).filter(({ type }) => type in DRAFT_NAMES);
 	const enqueue = useEnqueue();
 	const [isAskingAboutDrafts, setIsAskingAboutDrafts] = useState(false);
 	const reportId = report.id;
@@ -38,10 +39,10 @@ export function SubmitButton({ report, style }) {
 		enqueue.run({ type: "submit", reportId });
 	}
 
-	function openDraft({ type, recordId }) {
+	function openDraft(draft) {
 		setIsAskingAboutDrafts(false);
-		const offenceId = report.offences.find(({ id }) => id === recordId)?.id;
-		navigation.navigate(DRAFT_FORMS[type].routeName, { reportId, offenceId });
+		const { name, params } = findEditRoute({ ...draft, reportId }, report);
+		navigation.navigate(name, params);
 	}
 
 	function submitReport() {
@@ -51,7 +52,7 @@ export function SubmitButton({ report, style }) {
 		else queueSubmission();
 	}
 
-	const formNames = [...new Set(drafts.map(({ type }) => DRAFT_FORMS[type].name))].join(" and ");
+	const formNames = [...new Set(drafts.map(({ type }) => DRAFT_NAMES[type]))].join(" and ");
 	return (
 		<>
 			<Button

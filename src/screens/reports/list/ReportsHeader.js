@@ -4,17 +4,12 @@ import { Chip } from "../../../components/Chip";
 import { SearchField } from "../../../components/forms/SearchField";
 import { Row } from "../../../components/layout/Row";
 import { TabHeader } from "../../../components/layout/TabHeader";
-import { SegmentedControl } from "../../../components/SegmentedControl";
+import { ListMapSwitch } from "../../../components/maps/ListMapSwitch";
 import { useArea } from "../../../hooks/useArea";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { joinParts } from "../../../messages/format";
 import { FILTER_OPTIONS } from "../../../messages/reports";
 import { spacing } from "../../../theme/metrics";
-
-const VIEW_OPTIONS = {
-	list: { label: "List", icon: "list" },
-	map: { label: "Map", icon: "map-outline" },
-};
 
 function describeConnection({ isOnline, isLive, error }) {
 	if (!isOnline) return { label: "Offline", tone: "warning" };
@@ -43,15 +38,7 @@ export function ReportsHeader({
 			title="Reports"
 			subtitle={joinParts(area?.name, connection.label)}
 			dotTone={connection.tone}
-			actions={
-				<SegmentedControl
-					label="View"
-					options={VIEW_OPTIONS}
-					value={view}
-					onChange={onViewChange}
-					isIconOnly
-				/>
-			}
+			actions={<ListMapSwitch value={view} onChange={onViewChange} />}
 		>
 			<Row gap="xs" style={[styles.searchRow, sortButton && styles.searchRowWithButton]}>
 				<SearchField

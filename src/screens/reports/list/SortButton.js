@@ -1,16 +1,13 @@
 import { useState } from "react";
 
-import { Button } from "../../../components/Button";
-import { Callout } from "../../../components/feedback/Callout";
 import { ModalSheet } from "../../../components/feedback/ModalSheet";
 import { ChoiceList } from "../../../components/forms/ChoiceList";
 import { IconButton } from "../../../components/IconButton";
-import { useAdapters } from "../../../context/ServicesContext";
+import { LocationDeniedCallout } from "../../../components/maps/LocationCallouts";
 import { useLocateAction } from "../../../hooks/useLocateAction";
 import { SORT_OPTIONS } from "../../../messages/reports";
 
 function SortSheet({ order, onSelect, onClose }) {
-	const { linking } = useAdapters();
 	const [failureMessage, setFailureMessage] = useState(null);
 	const { locate, isLocating, isDenied } = useLocateAction(
 		(origin) => onSelect({ order: "nearest", origin }),
@@ -27,18 +24,7 @@ function SortSheet({ order, onSelect, onClose }) {
 				onChange={(value) => (value === "nearest" ? locate() : onSelect({ order: value }))}
 			/>
 			{isDenied && (
-				<Callout
-					tone="warning"
-					title="Location is off"
-					message="Sorting by distance needs it. You can still sort by age, or use the map."
-				>
-					<Button
-						label="Open settings"
-						variant="secondary"
-						isCompact
-						onPress={() => linking.openSettings()}
-					/>
-				</Callout>
+				<LocationDeniedCallout message="Sorting by distance needs it. You can still sort by age, or use the map." />
 			)}
 		</ModalSheet>
 	);

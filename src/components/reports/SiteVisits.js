@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
-import { ListCard } from "../../../components/layout/ListCard";
-import { ListRow } from "../../../components/layout/ListRow";
-import { Section } from "../../../components/layout/Section";
-import { MediaImage } from "../../../components/reports/MediaImage";
-import { findMedia } from "../../../domain/media";
-import { getNoticeState } from "../../../domain/notice";
-import { formatDate, formatDateTime, joinParts } from "../../../messages/format";
+import { findMedia } from "../../domain/media";
+import { getNoticeState } from "../../domain/notice";
+import { formatDate, formatDateTime, joinParts } from "../../messages/format";
+import { ListCard } from "../layout/ListCard";
+import { ListRow } from "../layout/ListRow";
+import { Section } from "../layout/Section";
+import { MediaImage } from "./MediaImage";
 
 function listVisits(report) {
 	const { notice, reinspection, collection } = report;
