@@ -22,3 +22,11 @@ export function createOffencePayload({ position, motive, ...values }, report) {
 	const { lat, lng } = position ?? report;
 	return { ...values, motive: motive.trim(), lat, lng };
 }
+
+/** Returns the one of the report's `drafts` that is for an offence not yet saved, or undefined. */
+export function findNewOffenceDraft(drafts, report) {
+	return drafts.find(
+		({ type, recordId }) =>
+			type === "offence" && !report.offences.some(({ id }) => id === recordId),
+	);
+}

@@ -41,6 +41,12 @@ export function getRecordKey({ type, reportId, operationId, recordId }) {
 	return [type, reportId ?? operationId, recordId].filter(Boolean).join(":");
 }
 
+/** The inverse of `getRecordKey` for a record of a report. */
+export function parseRecordKey(key) {
+	const [type, reportId, recordId] = key.split(":");
+	return { type, reportId, recordId };
+}
+
 /** Returns the sheet, offence or drawing of `report` that a record reference names, or null. */
 export function findEmbeddedRecord(report, { type, recordId }) {
 	if (type === "offence") return report.offences.find(({ id }) => id === recordId) ?? null;

@@ -1,10 +1,22 @@
+import { getRecordKey, parseRecordKey } from "./records";
+
 function parseDraft({ id, values }) {
-	const [type, reportId, recordId] = id.split(":");
-	return { id, type, reportId, recordId, payload: values, files: [] };
+	return { id, ...parseRecordKey(id), payload: values, files: [] };
+}
+
+/** A stopped item was refused or is in conflict, and waits for the user. */
+export function isItemStopped(item) {
+	return item.state !== "pending";
+}
+
+/** Returns the refused outbox item of the record that `reference` names, or null. */
+export function findRefusedItem(items, reference) {
+	const key = getRecordKey(reference);
+	return items.find((item) => item.state === "failed" && getRecordKey(item) === key) ?? null;
 }
 
 function hasStoppedItem(group) {
-	return group.items.some(({ state }) => state !== "pending");
+	return group.items.some(isItemStopped);
 }
 
 /**

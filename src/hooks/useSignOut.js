@@ -1,22 +1,23 @@
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { useServices } from "../context/ServicesContext";
 import { useWorkspace } from "../context/SessionContext";
+import { isItemStopped } from "../domain/unsentWork";
 import { listSendableItems } from "../services/outbox/ordering";
 import { useAction } from "./useAction";
+import { useDrafts } from "./useDrafts";
 import { useOutboxItems } from "./useOutbox";
 
 const ERASE_FAILED_MESSAGE = "Some data couldn't be removed from this phone.";
 
-/** Counts what exists only on this phone. A stopped item is one that the server has refused. */
+/** Counts what exists only on this phone. */
 export function useUnsentWork() {
-	const { drafts } = useWorkspace();
 	const items = useOutboxItems();
-	const draftCount = useSyncExternalStore(drafts.subscribe, drafts.listDrafts).length;
+	const draftCount = useDrafts().length;
 	return {
 		draftCount,
 		itemCount: items.length,
-		stoppedCount: items.filter(({ state }) => state !== "pending").length,
+		stoppedCount: items.filter(isItemStopped).length,
 		hasUnsentWork: items.length + draftCount > 0,
 	};
 }

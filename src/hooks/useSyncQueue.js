@@ -1,18 +1,18 @@
-import { useMemo, useSyncExternalStore } from "react";
+import { useMemo } from "react";
 
 import { useWorkspace } from "../context/SessionContext";
 import { groupUnsentWork } from "../domain/unsentWork";
 import { NetworkError } from "../services/errors";
 import { listSendableItems } from "../services/outbox/ordering";
 import { useAction } from "./useAction";
+import { useDrafts } from "./useDrafts";
 import { useOutboxItems } from "./useOutbox";
 import { useSyncStatus } from "./useSyncStatus";
 
 /** Returns the outbox items, the ids of those that wait for no other, and `groupUnsentWork`. */
 export function useSyncQueue() {
-	const { drafts } = useWorkspace();
 	const items = useOutboxItems();
-	const storedDrafts = useSyncExternalStore(drafts.subscribe, drafts.listDrafts);
+	const storedDrafts = useDrafts();
 
 	return useMemo(
 		() => ({

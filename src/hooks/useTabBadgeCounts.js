@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from "react";
 
 import { useWorkspace } from "../context/SessionContext";
+import { isItemStopped } from "../domain/unsentWork";
 
 /** Returns, by tab name, the number of things that wait for the user. */
 export function useTabBadgeCounts() {
@@ -11,7 +12,7 @@ export function useTabBadgeCounts() {
 	);
 	const stoppedCount = useSyncExternalStore(
 		outbox.subscribe,
-		() => outbox.listItems().filter(({ state }) => state !== "pending").length,
+		() => outbox.listItems().filter(isItemStopped).length,
 	);
 	return { Approvals: submittedCount, Settings: stoppedCount };
 }

@@ -1,6 +1,8 @@
+import { isToday } from "date-fns/isToday";
+
 import { EDITABLE_FIELDS } from "../domain/records";
 import { formatFieldValue, getFieldLabel } from "./fields";
-import { formatCoordinates, formatDate, formatDateTime, formatTime } from "./format";
+import { formatCoordinates, formatDateTime, formatTime } from "./format";
 
 function describeField(recordType, name) {
 	return {
@@ -22,8 +24,7 @@ export const CHOICE_FIELDS = {
 
 function describeSaveTime(updatedAt) {
 	if (!updatedAt) return "while you were editing";
-	const isToday = formatDate(updatedAt) === formatDate(new Date());
-	return isToday ? `at ${formatTime(updatedAt)}` : `on ${formatDateTime(updatedAt)}`;
+	return isToday(updatedAt) ? `at ${formatTime(updatedAt)}` : `on ${formatDateTime(updatedAt)}`;
 }
 
 export function describeConflict(updatedAt, hasDifferences = true) {

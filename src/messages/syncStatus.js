@@ -1,3 +1,4 @@
+import { isItemStopped } from "../domain/unsentWork";
 import { formatCount } from "./format";
 import { describeRefusal, describeRetry } from "./outbox";
 
@@ -27,7 +28,7 @@ export function describeItemState(item, { report, progress, isBlocked, isOnline 
 
 /** Summarises the outbox as `{title, icon, tone}`. `error` is that of the last sync. */
 export function summarizeSync({ items, isOnline, hasSynced, error }) {
-	const stoppedCount = items.filter(({ state }) => state !== "pending").length;
+	const stoppedCount = items.filter(isItemStopped).length;
 	if (stoppedCount > 0) {
 		const title = `${formatCount(stoppedCount, "change needs", "changes need")} attention`;
 		return { title, icon: "alert-circle-outline", tone: "error" };

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext";
+import { isItemStopped } from "../../domain/unsentWork";
 import { useReportOutboxItems, useSendProgress } from "../../hooks/useOutbox";
 import { radii, spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
@@ -11,7 +12,7 @@ import { MediaImage } from "../reports/MediaImage";
 import { Touchable } from "../Touchable";
 
 function describeUpload(item, progress) {
-	if (item.state !== "pending") {
+	if (isItemStopped(item)) {
 		return { label: "not accepted", icon: "alert-circle", fill: "destructive" };
 	}
 	if (progress === undefined) {

@@ -1,10 +1,11 @@
+import { isItemStopped } from "../../domain/unsentWork";
 import { useReportOutboxItems } from "../../hooks/useOutbox";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { Row } from "../layout/Row";
 
 function describeItems(items) {
-	if (items.some(({ state }) => state !== "pending")) {
+	if (items.some(isItemStopped)) {
 		return { label: "Needs attention", icon: "alert-circle-outline", color: "error" };
 	}
 	if (items.length > 0) {

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { isItemStopped } from "../../domain/unsentWork";
 import { useOutboxItems } from "../../hooks/useOutbox";
 import { useReport } from "../../hooks/useReports";
 import { describeItem, describeRefusal, identifyItemVehicle } from "../../messages/outbox";
@@ -57,7 +58,7 @@ function OutboxAlert({ item, namesVehicle }) {
 export function OutboxAlerts({ reportId, operationId }) {
 	const items = useOutboxItems().filter(
 		(item) =>
-			item.state !== "pending" &&
+			isItemStopped(item) &&
 			(reportId ? item.reportId === reportId : item.operationId === operationId),
 	);
 	useConflictPrompt(items.filter(({ state }) => state === "conflict").map(({ id }) => id));

@@ -1,4 +1,5 @@
 import { OutboxItemActions } from "../../components/sync/OutboxItemActions";
+import { isItemStopped } from "../../domain/unsentWork";
 import { useSendProgress } from "../../hooks/useOutbox";
 import { useIsOnline } from "../../hooks/useSyncStatus";
 import { describeItemState } from "../../messages/syncStatus";
@@ -12,7 +13,7 @@ export function OutboxItemRow({ item, report, isBlocked }) {
 		<EntryRow
 			entry={item}
 			status={describeItemState(item, { report, progress, isBlocked, isOnline })}
-			needsAttention={item.state !== "pending"}
+			needsAttention={isItemStopped(item)}
 			actions={!isSending && <OutboxItemActions item={item} report={report} />}
 		/>
 	);

@@ -1,4 +1,5 @@
 import { getRecordKey } from "../../domain/records";
+import { isItemStopped } from "../../domain/unsentWork";
 import { groupRecords } from "../../utils/objects";
 import { ITEM_TYPES } from "./itemTypes";
 
@@ -51,7 +52,7 @@ export function findReplacedItem(items, newItem) {
 	const queue = items.filter((item) => getQueueId(item) === getQueueId(newItem));
 	const stoppedItem = queue.find(
 		(item) =>
-			item.state !== "pending" &&
+			isItemStopped(item) &&
 			(isSameRecord(item, newItem) || (endsEditing && ITEM_TYPES[item.type].endsEditing)),
 	);
 	if (stoppedItem) return stoppedItem;

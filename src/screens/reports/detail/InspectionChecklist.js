@@ -3,8 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { ListCard } from "../../../components/layout/ListCard";
 import { Section } from "../../../components/layout/Section";
 import { listPhotos } from "../../../domain/media";
+import { findNewOffenceDraft } from "../../../domain/offence";
 import { listMissingFields } from "../../../domain/submission";
-import { useReportDrafts } from "../../../hooks/useReportDrafts";
+import { useReportDrafts } from "../../../hooks/useDrafts";
 import { formatFieldValue } from "../../../messages/fields";
 import { formatCount, joinParts } from "../../../messages/format";
 import { OFFENCE_TYPE_OPTIONS } from "../../../messages/options";
@@ -37,10 +38,7 @@ export function InspectionChecklist({ report }) {
 
 	const isSheetComplete = listMissingFields(report).every((field) => field === "offences");
 	const hasOffence = report.offences.length > 0;
-	const hasNewOffenceDraft = drafts.some(
-		({ type, recordId }) =>
-			type === "offence" && !report.offences.some(({ id }) => id === recordId),
-	);
+	const hasNewOffenceDraft = Boolean(findNewOffenceDraft(drafts, report));
 	const newOffenceState = hasOffence ? undefined : "needed";
 	const strokeCount = report.drawing?.strokes.length ?? 0;
 

@@ -7,8 +7,8 @@ import { ModalSheet } from "../../../components/feedback/ModalSheet";
 import { findEditRoute } from "../../../components/sync/editRoutes";
 import { useAdapters } from "../../../context/ServicesContext";
 import { listMissingFields } from "../../../domain/submission";
+import { useReportDrafts } from "../../../hooks/useDrafts";
 import { useEnqueue } from "../../../hooks/useOutbox";
-import { useReportDrafts } from "../../../hooks/useReportDrafts";
 import { formatMissingFields } from "../../../messages/reports";
 import { showErrorToast } from "../../../utils/toasts";
 
@@ -41,7 +41,7 @@ export function SubmitButton({ report, style }) {
 
 	function openDraft(draft) {
 		setIsAskingAboutDrafts(false);
-		const { name, params } = findEditRoute({ ...draft, reportId }, report);
+		const { name, params } = findEditRoute(draft, report);
 		navigation.navigate(name, params);
 	}
 
