@@ -1,6 +1,8 @@
 export const MAX_PHOTO_SIDE = 1600;
 export const MAX_VIDEO_SECONDS = 30;
 
+const GALLERY_PURPOSES = ["inspection", "citizen"];
+
 export function listPhotos(report, purpose) {
 	return report.media.filter((media) => media.kind === "photo" && media.purpose === purpose);
 }
@@ -19,9 +21,12 @@ export function findMedia(report, mediaId) {
 	return report.media.find((media) => media.id === mediaId) ?? null;
 }
 
-/** The media that the viewer pages through with `media`. A drawing is viewed alone. */
+/**
+ * The media that the viewer pages through with `media`. A drawing or a visit's photo is viewed alone:
+ * others with its purpose were replaced, or belong to a save that the server refused.
+ */
 export function listRelatedMedia(report, media) {
-	if (media.kind === "drawing") return [media];
+	if (media.kind === "drawing" || !GALLERY_PURPOSES.includes(media.purpose)) return [media];
 	return report.media.filter(
 		({ kind, purpose }) => kind !== "drawing" && purpose === media.purpose,
 	);

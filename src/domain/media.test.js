@@ -18,6 +18,12 @@ describe("listRelatedMedia", () => {
 		expect(listRelatedMedia(report, video)).toEqual([photo, video]);
 	});
 
+	test("returns the photo of a notice without those of other notices", () => {
+		const media = ["replaced", "current"].map((id) => ({ id, kind: "photo", purpose: "notice" }));
+
+		expect(listRelatedMedia({ media }, media[1])).toEqual([media[1]]);
+	});
+
 	test("returns a drawing alone", () => {
 		expect(listRelatedMedia(report, drawing)).toEqual([drawing]);
 	});
