@@ -18,7 +18,7 @@ async function saveModel(model) {
 
 async function leaveReportForSync() {
 	await pressLabel("Back");
-	await pressLabel("Settings");
+	await pressLabel(/Settings$/);
 	fireEvent.press(await screen.findByText(/^Last(:| sync) /));
 	await screen.findByLabelText("Sync now");
 }
@@ -124,4 +124,20 @@ test("an unsaved draft is listed and can be continued", async () => {
 	await pressLabel("Continue: Vehicle sheet draft");
 
 	expect(await screen.findByLabelText("Model")).toHaveDisplayValue("Focus");
+});
+
+test("a refused sheet can be corrected while a Submit waits for it", async () => {
+	const { device, waitForReport } = await startInspection({ status: "inspected" });
+	await device.setConnected(false);
+	await saveModel("Focus");
+	await pressLabel("Submit for approval");
+	await screen.findByText("2 pending");
+	device.stubResponses(SHEET_REQUEST, PLATE_REFUSAL);
+	await device.setConnected(true);
+
+	await pressLabel("Edit: Vehicle sheet");
+	await fillField("Plate (optional)", "BD62-LNW");
+	await saveForm("Save sheet");
+
+	await waitForReport({ status: "submitted", sheet: { model: "Focus", plate: "BD62-LNW" } });
 });

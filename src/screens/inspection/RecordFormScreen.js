@@ -6,6 +6,7 @@ import { ConfirmSheet } from "../../components/feedback/ConfirmSheet";
 import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/layout/Screen";
+import { isEvidenceEditable } from "../../domain/statuses";
 import { useAvailableActions } from "../../hooks/useAvailableActions";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { getErrorMessage } from "../../messages/errors";
@@ -23,7 +24,9 @@ export function RecordFormScreen({
 	...screenProps
 }) {
 	const { form, save, draftStatus, refusal } = editor;
-	const canEdit = useAvailableActions(report).edit;
+	// A queued Submit locks the evidence, but it waits for a refused save, which must be correctable.
+	const isCorrection = refusal !== null && isEvidenceEditable(report);
+	const canEdit = useAvailableActions(report).edit || isCorrection;
 	const { isSaved, markSaved } = useLeaveAfterSave();
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
