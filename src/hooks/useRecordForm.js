@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 
-import { getRecordKey } from "../domain/records";
+import { findRefusedItem } from "../domain/unsentWork";
 import { applyFieldErrors } from "../utils/forms";
 import { useReportOutboxItems } from "./useOutbox";
 import { useRecordEditor } from "./useRecordEditor";
@@ -15,9 +15,7 @@ export function useRecordForm(reference, { createValues, successMessage }) {
 	const editor = useRecordEditor(reference, { successMessage });
 	const { record, draftValues, saveDraft } = editor;
 	const form = useForm({ defaultValues: draftValues ?? createValues(record) });
-	const refusedItem = useReportOutboxItems(reference.reportId).find(
-		(item) => item.state === "failed" && getRecordKey(item) === getRecordKey(reference),
-	);
+	const refusedItem = findRefusedItem(useReportOutboxItems(reference.reportId), reference);
 	const refusal = refusedItem?.lastError ?? null;
 
 	useEffect(

@@ -1,11 +1,9 @@
-import { useState } from "react";
-
 import { DrawingView } from "../../components/drawing/DrawingView";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Screen } from "../../components/layout/Screen";
 import { ReportGate } from "../../components/reports/ReportGate";
-import { isEvidenceEditable } from "../../domain/statuses";
-import { useAvailableActions } from "../../hooks/useAvailableActions";
+import { findRefusedItem } from "../../domain/unsentWork";
+import { useCanEditRecord } from "../../hooks/useCanEditRecord";
 import { useReportDrafts } from "../../hooks/useDrafts";
 import { useReportOutboxItems } from "../../hooks/useOutbox";
 import { DRAWING_TITLE } from "../../messages/drawing";
@@ -34,13 +32,9 @@ function ReadOnlyDrawing({ report }) {
 }
 
 function ReportDrawing({ report }) {
-	const { edit } = useAvailableActions(report);
 	const items = useReportOutboxItems(report.id);
-	// A refused drawing stays editable although a submission is queued, because that waits for it.
-	const [wasEditableOnOpen] = useState(
-		() => edit || items.some(({ type, state }) => type === "drawing" && state === "failed"),
-	);
-	const canEdit = edit || (wasEditableOnOpen && isEvidenceEditable(report));
+	const refusedItem = findRefusedItem(items, { type: "drawing", reportId: report.id });
+	const canEdit = useCanEditRecord(report, refusedItem !== null);
 	return canEdit ? <DrawingEditor report={report} /> : <ReadOnlyDrawing report={report} />;
 }
 

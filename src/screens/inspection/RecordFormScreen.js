@@ -6,8 +6,7 @@ import { ConfirmSheet } from "../../components/feedback/ConfirmSheet";
 import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/layout/Screen";
-import { isEvidenceEditable } from "../../domain/statuses";
-import { useAvailableActions } from "../../hooks/useAvailableActions";
+import { useCanEditRecord } from "../../hooks/useCanEditRecord";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { getErrorMessage } from "../../messages/errors";
 import { DraftStatus } from "./DraftStatus";
@@ -24,9 +23,7 @@ export function RecordFormScreen({
 	...screenProps
 }) {
 	const { form, save, draftStatus, refusal } = editor;
-	// A queued Submit locks the evidence, but it waits for a refused save, which must be correctable.
-	const isCorrection = refusal !== null && isEvidenceEditable(report);
-	const canEdit = useAvailableActions(report).edit || isCorrection;
+	const canEdit = useCanEditRecord(report, refusal !== null);
 	const { isSaved, markSaved } = useLeaveAfterSave();
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
