@@ -36,7 +36,7 @@ export function useViewfinder(viewfinderRef, capture) {
 	}
 
 	/** Takes a photo or starts a recording, and resolves with whether it was added. */
-	async function shoot() {
+	async function captureMedia() {
 		const isVideo = mode === "video";
 		haptics.notifySelection();
 		setRemainingSeconds(MAX_VIDEO_SECONDS);
@@ -58,7 +58,7 @@ export function useViewfinder(viewfinderRef, capture) {
 		isMuted,
 		remainingSeconds,
 		selectMode,
-		shoot,
+		captureMedia,
 		markReady: () => setStatus((current) => (current === "starting" ? "ready" : current)),
 		stopRecording: () => viewfinderRef.current.stopRecording(),
 	};

@@ -46,8 +46,8 @@ export function CameraView({ capture, onClose }) {
 	const isRecording = status === "recording";
 	const isCapturing = isRecording || status === "shooting";
 
-	async function shoot() {
-		if (!(await viewfinder.shoot())) return;
+	async function captureMedia() {
+		if (!(await viewfinder.captureMedia())) return;
 		if (capture.isSinglePhoto) onClose();
 		else setAddedCount((count) => count + 1);
 	}
@@ -113,7 +113,7 @@ export function CameraView({ capture, onClose }) {
 						mode={mode}
 						isRecording={isRecording}
 						isDisabled={status === "starting" || status === "shooting"}
-						onPress={isRecording ? viewfinder.stopRecording : shoot}
+						onPress={isRecording ? viewfinder.stopRecording : captureMedia}
 					/>
 					<View style={styles.end}>
 						{addedCount > 0 && (

@@ -10,7 +10,7 @@ import { Icon } from "../Icon";
 const DEFAULT_ICONS = { error: "alert-circle", warning: "warning", success: "checkmark-circle" };
 
 /** A tinted message inside a screen. `action` is the props of its button. */
-export function Callout({ tone = "accent", icon, title, message, action, children }) {
+export function Callout({ tone = "accent", icon, title, message, action }) {
 	const { fill, outline } = useAppearance().colors.tones[tone];
 	useAnnouncement(tone === "error" && [title, message].filter(Boolean).join(". "));
 	return (
@@ -27,7 +27,6 @@ export function Callout({ tone = "accent", icon, title, message, action, childre
 				) : null}
 				{message ? <AppText variant={title ? "secondary" : "body"}>{message}</AppText> : null}
 				{action && <Button variant="secondary" isCompact {...action} />}
-				{children}
 			</View>
 		</View>
 	);

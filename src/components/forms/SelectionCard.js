@@ -4,12 +4,23 @@ import { useAppearance } from "../../context/AppearanceContext";
 import { MIN_TOUCH_SIZE, radii, spacing } from "../../theme/metrics";
 import { Touchable } from "../Touchable";
 
-/** One option of a choice, outlined in the accent colour when it is selected. */
-export function SelectionCard({ label, role = "radio", isSelected, hasError, style, ...props }) {
+/**
+ * One option of a choice, outlined in the accent colour when it is selected.
+ * `fill` names its palette colour otherwise; use "card" on the screen background.
+ */
+export function SelectionCard({
+	label,
+	role = "radio",
+	fill = "input",
+	isSelected,
+	hasError,
+	style,
+	...props
+}) {
 	const { colors } = useAppearance();
 	const surface = isSelected
 		? { backgroundColor: colors.tones.accent.fill, borderColor: colors.accent }
-		: { backgroundColor: colors.input, borderColor: hasError ? colors.error : colors.outline };
+		: { backgroundColor: colors[fill], borderColor: hasError ? colors.error : colors.outline };
 	return (
 		<Touchable
 			role={role}

@@ -76,9 +76,6 @@ const styles = StyleSheet.create({
 		padding: spacing.md,
 		fontFamily: fonts.regular,
 		fontSize: 16,
-		// The frame shows the focus.
-		outlineStyle: "solid",
-		outlineWidth: 0,
 	},
 	multiline: { minHeight: 96, textAlignVertical: "top" },
 });

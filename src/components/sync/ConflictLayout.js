@@ -5,12 +5,11 @@ import { AppText } from "../AppText";
 import { IconTile } from "../IconTile";
 import { Card } from "../layout/Card";
 import { Screen } from "../layout/Screen";
-import { StackHeader } from "../layout/StackHeader";
 
 /** The frame of a conflict screen. `subject` names the vehicle or the operation. */
-export function ConflictLayout({ title, subject, message, footnote, footer, onBack, children }) {
+export function ConflictLayout({ title, subject, message, footnote, footer, children }) {
 	return (
-		<Screen header={<StackHeader title={title} onBack={onBack} />} footer={footer}>
+		<Screen title={title} footer={footer}>
 			<Card style={styles.introduction}>
 				<IconTile icon="git-compare-outline" tone="warning" size={56} isRound />
 				<AppText role="heading" variant="heading" isCentered>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
-import { OpaqueSelectionCard } from "../forms/OpaqueSelectionCard";
+import { SelectionCard } from "../forms/SelectionCard";
 import { Icon } from "../Icon";
 import { Row } from "../layout/Row";
 
@@ -12,12 +12,12 @@ const SIDE_LABELS = { mine: "Yours", theirs: "Theirs" };
 export function VersionCard({ subject, side, text, isSelected, onPress, style, children }) {
 	const shownText = text || "Left empty";
 	return (
-		<OpaqueSelectionCard
+		<SelectionCard
 			label={`${subject}, ${SIDE_LABELS[side].toLowerCase()}: ${shownText}`}
 			isSelected={isSelected}
 			onPress={onPress}
-			containerStyle={style}
-			style={styles.card}
+			fill="card"
+			style={[styles.card, style]}
 		>
 			<View>
 				<Row isSpread>
@@ -33,7 +33,7 @@ export function VersionCard({ subject, side, text, isSelected, onPress, style, c
 				<AppText variant={text ? "rowTitle" : "body"}>{shownText}</AppText>
 			</View>
 			{children}
-		</OpaqueSelectionCard>
+		</SelectionCard>
 	);
 }
 

@@ -1,13 +1,13 @@
 import { DrawingView } from "../../components/drawing/DrawingView";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Screen } from "../../components/layout/Screen";
+import { ReadOnlyCallout } from "../../components/reports/ReadOnlyCallout";
 import { ReportGate } from "../../components/reports/ReportGate";
 import { findRefusedItem } from "../../domain/unsentWork";
 import { useCanEditRecord } from "../../hooks/useCanEditRecord";
 import { useReportDrafts } from "../../hooks/useDrafts";
 import { useReportOutboxItems } from "../../hooks/useOutbox";
 import { DRAWING_TITLE } from "../../messages/drawing";
-import { ReadOnlyCallout } from "../inspection/ReadOnlyCallout";
 import { DrawingEditor } from "./DrawingEditor";
 
 function ReadOnlyDrawing({ report }) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { ModalSheet } from "../../components/feedback/ModalSheet";
 import { ChoiceList } from "../../components/forms/ChoiceList";
-import { OpaqueSelectionCard } from "../../components/forms/OpaqueSelectionCard";
+import { SelectionCard } from "../../components/forms/SelectionCard";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/layout/Row";
 import { DAMAGE_OPTIONS, STROKE_WIDTH_OPTIONS } from "../../messages/drawing";
@@ -16,13 +16,7 @@ const MAX_LABEL_SCALE = 1.3;
 
 function Tool({ text, label = text, isSelected, sample, ...props }) {
 	return (
-		<OpaqueSelectionCard
-			label={label}
-			isSelected={isSelected}
-			containerStyle={styles.cell}
-			style={styles.tool}
-			{...props}
-		>
+		<SelectionCard label={label} isSelected={isSelected} fill="card" style={styles.tool} {...props}>
 			{sample}
 			<AppText
 				variant="secondaryStrong"
@@ -33,7 +27,7 @@ function Tool({ text, label = text, isSelected, sample, ...props }) {
 			>
 				{text}
 			</AppText>
-		</OpaqueSelectionCard>
+		</SelectionCard>
 	);
 }
 
@@ -105,8 +99,8 @@ export function DrawingTools({ selection, vehicleType, onSelect, onChangeVehicle
 
 const styles = StyleSheet.create({
 	tools: { gap: spacing.sm },
-	cell: { flex: 1 },
 	tool: {
+		flex: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 6,

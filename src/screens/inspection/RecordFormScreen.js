@@ -6,11 +6,11 @@ import { ConfirmSheet } from "../../components/feedback/ConfirmSheet";
 import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/layout/Screen";
+import { ReadOnlyCallout } from "../../components/reports/ReadOnlyCallout";
 import { useCanEditRecord } from "../../hooks/useCanEditRecord";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { getErrorMessage } from "../../messages/errors";
 import { DraftStatus } from "./DraftStatus";
-import { ReadOnlyCallout } from "./ReadOnlyCallout";
 
 /** The frame of the sheet and offence forms. `editor` comes from `useRecordForm`. */
 export function RecordFormScreen({

@@ -1,13 +1,12 @@
-import { useState } from "react";
-
 import { Button } from "../../components/Button";
 import { AccountFormScreen } from "../../components/account/AccountFormScreen";
 import { PasswordField } from "../../components/account/PasswordField";
+import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { Card } from "../../components/layout/Card";
 import { useSession } from "../../context/SessionContext";
 import { useAccountForm } from "../../hooks/useAccountForm";
+import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { useChangePassword } from "../../hooks/useProfile";
-import { LeaveWhenSaved } from "./LeaveWhenSaved";
 
 const INTRO = {
 	icon: "key-outline",
@@ -17,11 +16,11 @@ const INTRO = {
 
 export function ChangePasswordScreen({ navigation }) {
 	const { user } = useSession();
-	const [isSaved, setIsSaved] = useState(false);
+	const { isSaved, markSaved } = useLeaveAfterSave();
 	const form = useAccountForm({
 		defaultValues: { currentPassword: "", newPassword: "" },
 		action: useChangePassword(),
-		onSuccess: () => setIsSaved(true),
+		onSuccess: markSaved,
 	});
 
 	return (
@@ -54,7 +53,7 @@ export function ChangePasswordScreen({ navigation }) {
 				isCompact
 				onPress={() => navigation.navigate("ForgotPassword", { email: user.email })}
 			/>
-			<LeaveWhenSaved isDirty={form.isDirty} isSaved={isSaved} />
+			<DiscardGuard isActive={form.isDirty && !isSaved} />
 		</AccountFormScreen>
 	);
 }

@@ -1,12 +1,11 @@
-import { useState } from "react";
-
 import { AccountFormScreen } from "../../components/account/AccountFormScreen";
 import { DisplayNameField } from "../../components/account/DisplayNameField";
+import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { Card } from "../../components/layout/Card";
 import { useSession } from "../../context/SessionContext";
 import { useAccountForm } from "../../hooks/useAccountForm";
+import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { useUpdateProfile } from "../../hooks/useProfile";
-import { LeaveWhenSaved } from "./LeaveWhenSaved";
 
 const INTRO = {
 	icon: "person-outline",
@@ -16,11 +15,11 @@ const INTRO = {
 
 export function EditNameScreen() {
 	const { user } = useSession();
-	const [isSaved, setIsSaved] = useState(false);
+	const { isSaved, markSaved } = useLeaveAfterSave();
 	const form = useAccountForm({
 		defaultValues: { displayName: user.displayName },
 		action: useUpdateProfile(),
-		onSuccess: () => setIsSaved(true),
+		onSuccess: markSaved,
 	});
 
 	return (
@@ -32,7 +31,7 @@ export function EditNameScreen() {
 					onSubmitEditing={form.submit}
 				/>
 			</Card>
-			<LeaveWhenSaved isDirty={form.isDirty} isSaved={isSaved} />
+			<DiscardGuard isActive={form.isDirty && !isSaved} />
 		</AccountFormScreen>
 	);
 }

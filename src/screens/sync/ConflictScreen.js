@@ -1,9 +1,7 @@
 import isEqual from "fast-deep-equal";
 import { useState } from "react";
 
-import { Button } from "../../components/Button";
-import { EmptyState } from "../../components/feedback/EmptyState";
-import { Screen } from "../../components/layout/Screen";
+import { MissingRecordScreen } from "../../components/layout/MissingRecordScreen";
 import { ConflictChoice } from "../../components/sync/ConflictChoice";
 import { buildChoicePayload, extractChoiceValues } from "../../domain/conflicts";
 import { useOutboxItems } from "../../hooks/useOutbox";
@@ -64,15 +62,12 @@ export function ConflictScreen({ navigation, route }) {
 	if (item?.state === "conflict")
 		return <ItemConflict item={item} onResolved={navigation.goBack} />;
 	return (
-		<Screen title="Sync">
-			<EmptyState
-				icon="checkmark-done"
-				tone="success"
-				title="Nothing left to choose"
-				message="This change has already been dealt with."
-			>
-				<Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
-			</EmptyState>
-		</Screen>
+		<MissingRecordScreen
+			screenTitle="Sync"
+			icon="checkmark-done"
+			tone="success"
+			title="Nothing left to choose"
+			message="This change has already been dealt with."
+		/>
 	);
 }

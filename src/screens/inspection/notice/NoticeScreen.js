@@ -10,6 +10,7 @@ import { Card } from "../../../components/layout/Card";
 import { ListCard } from "../../../components/layout/ListCard";
 import { ListRow } from "../../../components/layout/ListRow";
 import { Screen } from "../../../components/layout/Screen";
+import { ReadOnlyCallout } from "../../../components/reports/ReadOnlyCallout";
 import { ReportGate } from "../../../components/reports/ReportGate";
 import { ReportSummary } from "../../../components/reports/ReportSummary";
 import { useArea } from "../../../hooks/useArea";
@@ -17,7 +18,6 @@ import { useAvailableActions } from "../../../hooks/useAvailableActions";
 import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
 import { useEnqueue } from "../../../hooks/useOutbox";
 import { formatCount, formatDate } from "../../../messages/format";
-import { ReadOnlyCallout } from "../ReadOnlyCallout";
 
 const TITLE = "Record a notice";
 

@@ -10,13 +10,13 @@ import { Card } from "../../../components/layout/Card";
 import { ListCard } from "../../../components/layout/ListCard";
 import { ListRow } from "../../../components/layout/ListRow";
 import { Screen } from "../../../components/layout/Screen";
+import { ReadOnlyCallout } from "../../../components/reports/ReadOnlyCallout";
 import { ReportGate } from "../../../components/reports/ReportGate";
 import { ReportSummary } from "../../../components/reports/ReportSummary";
 import { useAvailableActions } from "../../../hooks/useAvailableActions";
 import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
 import { useEnqueue } from "../../../hooks/useOutbox";
 import { identifyVehicle } from "../../../messages/vehicle";
-import { ReadOnlyCallout } from "../ReadOnlyCallout";
 import { EarlierVisitCard } from "./EarlierVisitCard";
 
 const TITLE = "Recheck";

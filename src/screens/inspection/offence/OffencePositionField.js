@@ -7,13 +7,12 @@ import { Callout } from "../../../components/feedback/Callout";
 import { Field } from "../../../components/forms/Field";
 import { IconTile } from "../../../components/IconTile";
 import { Row } from "../../../components/layout/Row";
+import { GpsFailureCallout } from "../../../components/maps/LocationCallouts";
 import { PositionPicker } from "../../../components/maps/PositionPicker";
-import { useAdapters } from "../../../context/ServicesContext";
 import { computeDistanceMetres } from "../../../domain/geo";
 import { isOnSite } from "../../../domain/offence";
 import { useGpsFix } from "../../../hooks/useGpsFix";
 import { formatCoordinates, formatDistance } from "../../../messages/format";
-import { spacing } from "../../../theme/metrics";
 
 const FALLBACK_MESSAGE = "The pin starts at the report's position.";
 
@@ -30,20 +29,15 @@ function PositionMap({ position, onChange }) {
 
 /** Explains why the map is shown in place of the GPS position. */
 function FallbackCallout({ fix, report, onChange }) {
-	const { linking } = useAdapters();
-	const renderCallout = (title, actionLabel, onAction) => (
-		<Callout tone="warning" icon="locate" title={title} message={FALLBACK_MESSAGE}>
-			<Button label={actionLabel} variant="text" isCompact onPress={onAction} style={styles.link} />
-		</Callout>
-	);
-
-	if (fix.status === "denied") {
-		return renderCallout("Location is off", "Open settings", () => linking.openSettings());
-	}
-	if (fix.status === "slow") return renderCallout("No GPS signal yet", "Try GPS again", fix.retry);
+	if (!fix.position) return <GpsFailureCallout fix={fix} message={FALLBACK_MESSAGE} />;
 	const distance = formatDistance(computeDistanceMetres(fix.position, report));
-	return renderCallout(`You are ${distance} from the vehicle`, "Use my position anyway", () =>
-		onChange(fix.position),
+	return (
+		<Callout
+			tone="warning"
+			title={`You are ${distance} from the vehicle`}
+			message={FALLBACK_MESSAGE}
+			action={{ label: "Use my position anyway", onPress: () => onChange(fix.position) }}
+		/>
 	);
 }
 
@@ -109,5 +103,4 @@ export function OffencePositionField({ report, value, onChange, onFix, ...fieldP
 
 const styles = StyleSheet.create({
 	summary: { flex: 1, minWidth: 110 },
-	link: { alignSelf: "flex-start", marginVertical: -spacing.sm, paddingHorizontal: 0 },
 });

@@ -40,7 +40,7 @@ function VehicleSheetForm({ report, highlightsMissing, ...screenProps }) {
 	const missingMessages = highlightsMissing ? getMissingMessages(report, values) : {};
 	const isLaidOutRef = useRef(false);
 
-	function revealFirstMissingField() {
+	function focusFirstMissingField() {
 		if (isLaidOutRef.current) return;
 		isLaidOutRef.current = true;
 		const [fieldName] = Object.keys(missingMessages);
@@ -54,7 +54,7 @@ function VehicleSheetForm({ report, highlightsMissing, ...screenProps }) {
 			editor={editor}
 			saveLabel="Save sheet"
 			createPayload={normalizeSheet}
-			onContentSizeChange={revealFirstMissingField}
+			onContentSizeChange={focusFirstMissingField}
 			{...screenProps}
 		>
 			<Card>

@@ -16,7 +16,7 @@ export function MediaPager({ mediaList, index, getLabel, onIndexChange }) {
 	const [isZoomedById, setIsZoomedById] = useState({});
 	const { width } = window;
 
-	function followScroll({ nativeEvent }) {
+	function handleScroll({ nativeEvent }) {
 		const scrolledIndex = Math.round(nativeEvent.contentOffset.x / width);
 		if (scrolledIndex !== index && mediaList[scrolledIndex]) onIndexChange(scrolledIndex);
 	}
@@ -45,7 +45,7 @@ export function MediaPager({ mediaList, index, getLabel, onIndexChange }) {
 					index: pageIndex,
 				})}
 				scrollEventThrottle={16}
-				onScroll={followScroll}
+				onScroll={handleScroll}
 				onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
 				style={styles.list}
 				renderItem={({ item: media, index: pageIndex }) => (

@@ -5,12 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
 import { ConfirmSheet } from "../../../components/feedback/ConfirmSheet";
-import { EmptyState } from "../../../components/feedback/EmptyState";
 import { IconButton } from "../../../components/IconButton";
+import { MissingRecordScreen } from "../../../components/layout/MissingRecordScreen";
 import { Row } from "../../../components/layout/Row";
-import { Screen } from "../../../components/layout/Screen";
 import { ReportGate } from "../../../components/reports/ReportGate";
 import { useAppearance } from "../../../context/AppearanceContext";
 import { findMedia, listInspectionMedia, listRelatedMedia } from "../../../domain/media";
@@ -34,17 +32,6 @@ function getMediaTitle({ kind, purpose }) {
 	return PURPOSE_TITLES[purpose] ?? KIND_TITLES[kind];
 }
 
-function MediaUnavailable() {
-	const navigation = useNavigation();
-	return (
-		<Screen title="Photos">
-			<EmptyState icon="image-outline" tone="neutral" title="This has been deleted">
-				<Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
-			</EmptyState>
-		</Screen>
-	);
-}
-
 function MediaViewer({ report, initialMediaId }) {
 	const navigation = useNavigation();
 	const isFocused = useIsFocused();
@@ -63,8 +50,14 @@ function MediaViewer({ report, initialMediaId }) {
 	};
 
 	if (!media) {
-		const isLeaving = removeMedia.isRunning || isSaved;
-		return isLeaving ? <View style={[styles.fill, surface]} /> : <MediaUnavailable />;
+		if (removeMedia.isRunning || isSaved) return <View style={[styles.fill, surface]} />;
+		return (
+			<MissingRecordScreen
+				screenTitle="Photos"
+				icon="image-outline"
+				title="This has been deleted"
+			/>
+		);
 	}
 
 	const mediaList = listRelatedMedia(report, media);

@@ -1,7 +1,7 @@
-import { Callout } from "../../components/feedback/Callout";
 import { findQueuedStatusChange } from "../../domain/actions";
 import { useReportOutboxItems } from "../../hooks/useOutbox";
 import { STATUS_OPTIONS } from "../../messages/options";
+import { Callout } from "../feedback/Callout";
 
 /** Says why the report takes no more edits, followed by `message`. */
 export function ReadOnlyCallout({ report, message }) {
