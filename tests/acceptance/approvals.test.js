@@ -1,7 +1,13 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import { pressLabel, waitForReport } from "../support/operationSteps";
-import { fillField, pressButton, renderSignedInApp } from "../support/renderApp";
+import {
+	fillField,
+	pressButton,
+	pressLabel,
+	pressText,
+	renderSignedInApp,
+} from "../support/renderApp";
+import { waitForReport } from "../support/reportScreens";
 import { createTestArea } from "../support/testArea";
 
 const APPROVE_LABEL = "Approve KX09-RTV";
@@ -21,7 +27,7 @@ async function openQueue(user = area.approver) {
 
 async function openOnlyCase(user) {
 	const device = await openQueue(user);
-	fireEvent.press(await screen.findByText("Just submitted"));
+	await pressText("Just submitted");
 	await screen.findByLabelText("Full report");
 	return device;
 }

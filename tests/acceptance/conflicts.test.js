@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { EDITABLE_FIELDS } from "../../src/domain/records";
 import { pickFields } from "../../src/utils/objects";
-import { openSheet, pressLabel, saveForm, startInspection } from "../support/inspection";
-import { fillField } from "../support/renderApp";
+import { openSheet, saveForm, startInspection } from "../support/inspection";
+import { fillField, pressLabel } from "../support/renderApp";
 import { saveDrawingAs } from "../support/savedDrawing";
 import { drawStroke, openDrawing } from "../support/touchDrawing";
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { openOnlyReport, pressLabel, saveForm, startInspection } from "../support/inspection";
-import { restartApp } from "../support/renderApp";
+import { openOnlyReport, saveForm, startInspection } from "../support/inspection";
+import { pressLabel, restartApp } from "../support/renderApp";
 import { saveDrawingAs } from "../support/savedDrawing";
 import { drawStroke, openDrawing } from "../support/touchDrawing";
 

@@ -1,15 +1,20 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import {
-	NEW_PASSWORD,
 	extractMailCode,
+	NEW_PASSWORD,
 	openSettings,
-	pressText,
 	sendInvite,
 	signOut,
 	submitNewAccountForm,
 } from "../support/accounts";
-import { fillField, pressButton, renderApp, renderSignedInApp } from "../support/renderApp";
+import {
+	fillField,
+	pressButton,
+	pressText,
+	renderApp,
+	renderSignedInApp,
+} from "../support/renderApp";
 import { createTestArea } from "../support/testArea";
 
 const createInviteUrl = (mail) => `kerbline://invite?code=${extractMailCode(mail)}`;

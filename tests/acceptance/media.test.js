@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { openSheet, pressLabel, startInspection } from "../support/inspection";
-import { pressButton } from "../support/renderApp";
+import { openSheet, startInspection } from "../support/inspection";
+import { pressButton, pressLabel } from "../support/renderApp";
 
 const INSPECTION_PHOTO = { kind: "photo", purpose: "inspection" };
 

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 
 import { formatDate } from "../../src/messages/format";
-import { pressLabel, saveForm, startInspection } from "../support/inspection";
-import { pressButton } from "../support/renderApp";
+import { saveForm, startInspection } from "../support/inspection";
+import { pressButton, pressLabel, pressText } from "../support/renderApp";
 
 const openNotice = () => pressLabel(/^Notice · /);
 
@@ -55,7 +55,7 @@ test("a recheck shows the earlier photo", async () => {
 test("a recheck leads to the inspection's evidence", async () => {
 	await openRecheckOffline(await startInspection({ status: "inspected" }));
 
-	fireEvent.press(await screen.findByText("Compare with the inspection"));
+	await pressText("Compare with the inspection");
 
 	expect(await screen.findByText("Flat tyres and a broken window")).toBeOnTheScreen();
 });

@@ -1,8 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 
-import { openOnlyReport, pressLabel, saveForm, startInspection } from "../support/inspection";
-import { fillField, pressButton, restartApp, setPickerValue } from "../support/renderApp";
+import { openOnlyReport, saveForm, startInspection } from "../support/inspection";
+import {
+	fillField,
+	pressButton,
+	pressLabel,
+	restartApp,
+	setPickerValue,
+} from "../support/renderApp";
 import { createTestDevice } from "../support/testDevice";
 
 const openOffence = () => pressLabel(/^Offence/);

@@ -4,11 +4,10 @@ import {
 	openNewOperation,
 	openOperation,
 	openOperationsTab,
-	pressLabel,
 	recordOutcome,
-	waitForReport,
 } from "../support/operationSteps";
-import { fillField, pressButton, restartApp } from "../support/renderApp";
+import { fillField, pressButton, pressLabel, restartApp } from "../support/renderApp";
+import { waitForReport } from "../support/reportScreens";
 import { createTestArea } from "../support/testArea";
 
 function placeHold(area, report) {

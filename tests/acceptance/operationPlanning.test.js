@@ -1,14 +1,20 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
 	createAreaWithVehicles,
 	openNewOperation,
 	openOperation,
 	openOperationsTab,
-	pressLabel,
-	waitForReport,
 } from "../support/operationSteps";
-import { fillField, pressButton, renderSignedInApp, setPickerValue } from "../support/renderApp";
+import {
+	fillField,
+	pressButton,
+	pressLabel,
+	pressText,
+	renderSignedInApp,
+	setPickerValue,
+} from "../support/renderApp";
+import { waitForReport } from "../support/reportScreens";
 
 const listIds = (reports) => reports.map(({ id }) => id);
 
@@ -123,7 +129,7 @@ test("a report is added to an operation from its detail", async () => {
 	const { area, reports } = await createAreaWithVehicles(2);
 	await area.createOperation({ reports: [reports[0]] });
 	await renderSignedInApp(area.operator);
-	fireEvent.press(await screen.findByText(reports[1].address));
+	await pressText(reports[1].address);
 
 	await pressButton("Add to operation");
 	await pressLabel(/08:00–12:00/);

@@ -1,13 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { extractMailCode, NEW_PASSWORD, openSettings, receiveMail } from "../support/accounts";
 import {
-	NEW_PASSWORD,
-	extractMailCode,
-	openSettings,
+	fillField,
+	pressButton,
 	pressText,
-	receiveMail,
-} from "../support/accounts";
-import { fillField, pressButton, renderApp, renderSignedInApp } from "../support/renderApp";
+	renderApp,
+	renderSignedInApp,
+} from "../support/renderApp";
 import { createTestArea } from "../support/testArea";
 
 let area;

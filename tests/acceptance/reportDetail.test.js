@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { fillField, pressButton, restartApp } from "../support/renderApp";
-import { renderReportDetail, selectMenuAction, selectOption } from "../support/reportScreens";
+import { fillField, pressButton, pressLabel, restartApp } from "../support/renderApp";
+import { renderReportDetail, selectMenuAction, waitForReport } from "../support/reportScreens";
 import { createTestArea } from "../support/testArea";
 import { createTestDevice } from "../support/testDevice";
 
@@ -11,10 +11,6 @@ let area;
 beforeEach(async () => {
 	area = await createTestArea();
 });
-
-function waitForServerReport(report, expectedFields) {
-	return waitFor(async () => expect(await area.getReport(report)).toMatchObject(expectedFields));
-}
 
 async function createHeldReport() {
 	const report = await area.createReport({ status: "approved" });
@@ -87,19 +83,19 @@ test("a report closed offline in three taps is sent on reconnection", async () =
 	await device.setConnected(false);
 
 	await pressButton("Close report");
-	await selectOption("Moved by its owner");
+	await pressLabel("Moved by its owner");
 	await pressButton("Close this report");
 
 	await screen.findByText("Waiting to send");
 	await device.setConnected(true);
-	await waitForServerReport(report, { closure: { reasonCode: "moved_by_owner" } });
+	await waitForReport(area, report, { closure: { reasonCode: "moved_by_owner" } });
 });
 
 test("closing for another reason needs a note", async () => {
 	await renderReportDetail(area.agent, await area.createReport());
 	await pressButton("Close report");
 
-	await selectOption("Other reason");
+	await pressLabel("Other reason");
 	await pressButton("Close this report");
 
 	expect(await screen.findByText("Enter the reason")).toBeVisible();
@@ -108,7 +104,7 @@ test("closing for another reason needs a note", async () => {
 test("a closed report shows its note", async () => {
 	await renderReportDetail(area.agent, await area.createReport());
 	await pressButton("Close report");
-	await selectOption("Other reason");
+	await pressLabel("Other reason");
 
 	await fillField("Note", "It is a film prop");
 	await pressButton("Close this report");
@@ -121,7 +117,7 @@ test("an agent holds a report", async () => {
 	await renderReportDetail(area.agent, await area.createReport());
 
 	await selectMenuAction("Put on hold");
-	await selectOption("Reported stolen");
+	await pressLabel("Reported stolen");
 	await pressButton("Hold this vehicle");
 
 	expect(await screen.findByText("On hold: Reported stolen")).toBeVisible();
@@ -134,7 +130,7 @@ test("an approver releases a hold", async () => {
 	await pressButton("Release hold");
 	await pressButton("Release this hold");
 
-	await waitForServerReport(report, { status: "approved", hold: null });
+	await waitForReport(area, report, { status: "approved", hold: null });
 });
 
 test("a withdrawn approval shows its reason as a rejection", async () => {
@@ -156,7 +152,7 @@ test("a report is closed as a duplicate of a nearby one", async () => {
 	await pressButton(`Close as a duplicate of ${mainReport.referenceNumber}`);
 	await pressButton("Close as duplicate");
 
-	await waitForServerReport(report, { status: "closed_invalid", duplicateOfId: mainReport.id });
+	await waitForReport(area, report, { status: "closed_invalid", duplicateOfId: mainReport.id });
 });
 
 test("a plate's earlier case is shown", async () => {

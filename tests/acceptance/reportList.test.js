@@ -2,8 +2,13 @@ import { FlashList } from "@shopify/flash-list";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ReportSummary } from "../../src/components/reports/ReportSummary";
-import { fillField, pressButton, renderSignedInApp, restartApp } from "../support/renderApp";
-import { selectOption } from "../support/reportScreens";
+import {
+	fillField,
+	pressButton,
+	pressLabel,
+	renderSignedInApp,
+	restartApp,
+} from "../support/renderApp";
 import { createTestArea } from "../support/testArea";
 import { createTestDevice } from "../support/testDevice";
 
@@ -81,14 +86,14 @@ describe("with an inspected report and a newer, more distant one", () => {
 	});
 
 	test("a status chip shows only that status", async () => {
-		await selectOption("New 1");
+		await pressLabel("New 1");
 
 		expect(listShownAddresses()).toEqual(["3 Tanners Row"]);
 	});
 
 	test("sorting by distance puts the nearest report first", async () => {
 		await pressButton("Sort: Newest first");
-		await selectOption("Nearest first");
+		await pressLabel("Nearest first");
 
 		await waitFor(() => expect(listShownAddresses()).toEqual(["14 Foundry Lane", "3 Tanners Row"]));
 	});
@@ -117,9 +122,9 @@ describe("with an inspected report and a newer, more distant one", () => {
 
 	test("a map pin opens its report's sheet without a connection", async () => {
 		await device.setConnected(false);
-		await selectOption("Map");
+		await pressLabel("Map");
 
-		await selectOption("3 Tanners Row, New");
+		await pressLabel("3 Tanners Row, New");
 		await pressButton("Open report");
 
 		expect(await screen.findByText(`Report ${distantReport.referenceNumber}`)).toBeVisible();
@@ -130,9 +135,9 @@ test("the map lists every report at one position", async () => {
 	await area.createReport();
 	await area.createReport({ address: "15 Foundry Lane" });
 	await renderSignedInApp(area.agent);
-	await selectOption("Map");
+	await pressLabel("Map");
 
-	await selectOption("2 reports");
+	await pressLabel("2 reports");
 
 	await screen.findByText("2 reports at this spot");
 	expect(screen.getAllByText(/^1[45] Foundry Lane$/)).toHaveLength(2);

@@ -1,8 +1,15 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { formatDate } from "../../src/messages/format";
-import { openSettings, pressText } from "../support/accounts";
-import { fillField, pressButton, renderSignedInApp, restartApp } from "../support/renderApp";
+import { openSettings } from "../support/accounts";
+import {
+	fillField,
+	pressButton,
+	pressLabel,
+	pressText,
+	renderSignedInApp,
+	restartApp,
+} from "../support/renderApp";
 import { createTestArea } from "../support/testArea";
 
 let area;
@@ -32,7 +39,7 @@ test("a new display name is saved and shown in Settings", async () => {
 test("the appearance survives a restart", async () => {
 	const device = await renderSignedInApp(area.agent);
 	await openSettings();
-	fireEvent.press(await screen.findByLabelText("Dark"));
+	await pressLabel("Dark");
 	await screen.findByRole("radio", { name: "Dark", checked: true });
 
 	restartApp(device);

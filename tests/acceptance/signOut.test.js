@@ -1,9 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { openSettings, openSignOutSheet, pressText, signOut } from "../support/accounts";
+import { openSettings, openSignOutSheet, signOut } from "../support/accounts";
 import {
 	fillField,
 	pressButton,
+	pressText,
 	renderSignedInApp,
 	restartApp,
 	signIn,

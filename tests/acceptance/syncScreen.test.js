@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { openSheet, pressLabel, saveForm, startInspection } from "../support/inspection";
-import { fillField } from "../support/renderApp";
+import { openSheet, saveForm, startInspection } from "../support/inspection";
+import { fillField, pressLabel } from "../support/renderApp";
 import { drawStroke, openDrawing } from "../support/touchDrawing";
 
 const SHEET_REQUEST = { method: "PUT", path: /\/sheet$/ };

@@ -1,13 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import {
-	openOnlyReport,
-	openSheet,
-	pressLabel,
-	saveForm,
-	startInspection,
-} from "../support/inspection";
-import { fillField, pressButton, restartApp } from "../support/renderApp";
+import { openOnlyReport, openSheet, saveForm, startInspection } from "../support/inspection";
+import { fillField, pressButton, pressLabel, restartApp } from "../support/renderApp";
 
 test("check 3: submitting a sheet without a make is blocked and highlights the make", async () => {
 	const { area, report, waitForReport } = await startInspection();

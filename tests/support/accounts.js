@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import { fillField, pressButton } from "./renderApp";
+import { fillField, pressButton, pressLabel, pressText } from "./renderApp";
 
 export const NEW_PASSWORD = "three quiet lamp posts";
 
-export const createEmail = () => `${randomUUID()}@example.com`;
+const createEmail = () => `${randomUUID()}@example.com`;
 
 export const extractMailCode = (mail) => /\?code=(\w+)/.exec(mail.text)[1];
 
@@ -32,11 +32,7 @@ export async function submitNewAccountForm(password = NEW_PASSWORD) {
 }
 
 export async function openSettings() {
-	fireEvent.press(await screen.findByLabelText(/Settings$/));
-}
-
-export async function pressText(text) {
-	fireEvent.press(await screen.findByText(text));
+	await pressLabel(/Settings$/);
 }
 
 export async function openSignOutSheet() {

@@ -1,29 +1,28 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import { pressButton } from "./renderApp";
-import { renderReportDetail } from "./reportScreens";
+import { pressButton, pressLabel, pressText } from "./renderApp";
+import { renderReportDetail, waitForReport } from "./reportScreens";
 import { createTestArea } from "./testArea";
-
-export async function pressLabel(label) {
-	fireEvent.press(await screen.findByLabelText(label));
-}
 
 /** Opens the area's only report from the list. */
 export async function openOnlyReport() {
-	fireEvent.press(await screen.findByText("14 Foundry Lane"));
+	await pressText("14 Foundry Lane");
 }
 
 /**
  * Signs an agent in to a new area that has one report, and opens that report.
- * `waitForReport(expected)` waits until the server's copy matches the partial report `expected`.
+ * The returned `waitForReport(expectedFields)` is bound to that report.
  */
 export async function startInspection({ device, ...reportFields } = {}) {
 	const area = await createTestArea();
 	const report = await area.createReport(reportFields);
 	const signedInDevice = await renderReportDetail(area.agent, report, { device });
-	const waitForReport = (expected) =>
-		waitFor(async () => expect(await area.getReport(report)).toMatchObject(expected));
-	return { area, report, device: signedInDevice, waitForReport };
+	return {
+		area,
+		report,
+		device: signedInDevice,
+		waitForReport: (expectedFields) => waitForReport(area, report, expectedFields),
+	};
 }
 
 export const openSheet = () => pressLabel(/^Vehicle sheet/);

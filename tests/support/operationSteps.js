@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import { pressButton, renderSignedInApp } from "./renderApp";
+import { pressButton, pressLabel, pressText, renderSignedInApp } from "./renderApp";
 import { createTestArea } from "./testArea";
 
 // From south to north, about 220 m apart, the first at the town centre.
@@ -21,10 +21,6 @@ export async function createAreaWithVehicles(vehicleCount) {
 	return { area, reports };
 }
 
-export async function pressLabel(label) {
-	fireEvent.press(await screen.findByLabelText(label));
-}
-
 export async function openOperationsTab(area) {
 	const device = await renderSignedInApp(area.operator);
 	await pressLabel("Operations");
@@ -34,7 +30,7 @@ export async function openOperationsTab(area) {
 /** Signs in as the operator and opens the area's only operation. */
 export async function openOperation(area) {
 	const device = await openOperationsTab(area);
-	fireEvent.press(await screen.findByText("Flatbed 2"));
+	await pressText("Flatbed 2");
 	await screen.findByLabelText("Edit operation");
 	return device;
 }
@@ -53,8 +49,4 @@ export async function recordOutcome(outcomeLabel, plate) {
 	await pressButton(outcomeLabel);
 	await pressButton(`Mark ${plate} ${outcomeLabel.toLowerCase()}`);
 	await waitFor(() => expect(screen.queryByLabelText(/^Mark /)).toBeNull());
-}
-
-export function waitForReport(area, report, expectedFields) {
-	return waitFor(async () => expect(await area.getReport(report)).toMatchObject(expectedFields));
 }

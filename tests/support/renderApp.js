@@ -25,6 +25,10 @@ export async function pressLabel(label) {
 	fireEvent.press(await screen.findByLabelText(label));
 }
 
+export async function pressText(text) {
+	fireEvent.press(await screen.findByText(text));
+}
+
 export async function fillField(label, text) {
 	fireEvent.changeText(await screen.findByLabelText(label), text);
 }

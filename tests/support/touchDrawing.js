@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { pressLabel } from "./inspection";
+import { pressLabel } from "./renderApp";
 
 /** Opens the drawing from Report detail, with a canvas of 300 × 400. */
 export async function openDrawing() {
