@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 
 import { useAppearance } from "../context/AppearanceContext";
 import { useSession } from "../context/SessionContext";
-import { useAccountLink } from "../hooks/useAccountLink";
+import { useAccountLink } from "../hooks/account/useAccountLink";
 import { ADMIN_ROUTES, AREA_SETUP_ROUTES } from "../screens/admin/routes";
 import { APPROVAL_ROUTES } from "../screens/approvals/routes";
 import { PUBLIC_ROUTES, SIGNED_OUT_ROUTES, UNASSIGNED_ROUTES } from "../screens/auth/routes";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { useOwnDeletionRequest } from "../../hooks/useOwnDeletionRequest";
+import { useOwnDeletionRequest } from "../../hooks/account/useOwnDeletionRequest";
 import { describeDeletionDeadline } from "../../messages/account";
 import { ListCard } from "../layout/ListCard";
 import { ListRow } from "../layout/ListRow";

@@ -1,5 +1,5 @@
 import { useSession } from "../../context/SessionContext";
-import { useIsConnected } from "../../hooks/useIsConnected";
+import { useIsConnected } from "../../hooks/sync/useIsConnected";
 import { Callout } from "../feedback/Callout";
 
 /** Says that the phone is offline to a user without an area, for whom `Screen` has no banner. */

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from "react-native-paper";
 
-import { useUnsentWork } from "../../hooks/useSignOut";
-import { useIsOnline } from "../../hooks/useSyncStatus";
+import { useUnsentWork } from "../../hooks/account/useSignOut";
+import { useIsOnline } from "../../hooks/sync/useSyncStatus";
 import { describeUnsentWork } from "../../messages/account";
 import { formatCount } from "../../messages/format";
 import { AppText } from "../AppText";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useSignOut, useUnsentWork } from "../../hooks/useSignOut";
+import { useSignOut, useUnsentWork } from "../../hooks/account/useSignOut";
 import { describeUnsentWork } from "../../messages/account";
 import { AppText } from "../AppText";
 import { Button } from "../Button";

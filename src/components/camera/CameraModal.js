@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppearance } from "../../context/AppearanceContext";
 import { useAdapters } from "../../context/ServicesContext";
-import { useCameraPermission } from "../../hooks/useCameraPermission";
+import { useCameraPermission } from "../../hooks/media/useCameraPermission";
 import { Button } from "../Button";
 import { EmptyState } from "../feedback/EmptyState";
 import { CameraView } from "./CameraView";

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppearance } from "../../context/AppearanceContext";
 import { useAdapters } from "../../context/ServicesContext";
 import { MAX_VIDEO_SECONDS } from "../../domain/media";
-import { useViewfinder } from "../../hooks/useViewfinder";
+import { useViewfinder } from "../../hooks/media/useViewfinder";
 import { radii, spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { Button } from "../Button";

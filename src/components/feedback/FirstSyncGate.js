@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { useSyncStatus } from "../../hooks/sync/useSyncStatus";
 import { spacing } from "../../theme/metrics";
 import { ErrorState } from "./ErrorState";
 import { SkeletonList } from "./SkeletonList";

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext";
-import { useIsOnline } from "../../hooks/useSyncStatus";
+import { useIsOnline } from "../../hooks/sync/useSyncStatus";
 import { spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";

@@ -1,4 +1,4 @@
-import { useIsOnline } from "../../hooks/useSyncStatus";
+import { useIsOnline } from "../../hooks/sync/useSyncStatus";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 

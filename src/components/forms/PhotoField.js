@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
-import { useMediaCapture } from "../../hooks/useMediaCapture";
+import { useMediaCapture } from "../../hooks/media/useMediaCapture";
 import { radii, spacing } from "../../theme/metrics";
 import { IconButton } from "../IconButton";
 import { CaptureButtons } from "../media/CaptureButtons";

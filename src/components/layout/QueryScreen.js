@@ -2,7 +2,7 @@ import { useState } from "react";
 import { RefreshControl } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext";
-import { useIsOnline } from "../../hooks/useSyncStatus";
+import { useIsOnline } from "../../hooks/sync/useSyncStatus";
 import { getErrorMessage } from "../../messages/errors";
 import { Callout } from "../feedback/Callout";
 import { QueryContent } from "../feedback/QueryContent";

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext";
 import { useAdapters } from "../../context/ServicesContext";
-import { useLocation } from "../../hooks/useLocation";
+import { useLocation } from "../../hooks/location/useLocation";
 
 /** The map adapter's view, filling its parent, in the current theme. */
 export function AppMap(props) {

@@ -1,4 +1,4 @@
-import { useLocateAction } from "../../hooks/useLocateAction";
+import { useLocateAction } from "../../hooks/location/useLocateAction";
 import { IconButton } from "../IconButton";
 import { LocationDeniedSheet } from "./LocationDeniedSheet";
 

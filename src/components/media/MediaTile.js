@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext";
 import { isItemStopped } from "../../domain/unsentWork";
-import { useReportOutboxItems, useSendProgress } from "../../hooks/useOutbox";
+import { useReportOutboxItems, useSendProgress } from "../../hooks/sync/useOutbox";
 import { radii, spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";

@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext";
-import { useMediaUri } from "../../hooks/useMediaUri";
+import { useMediaUri } from "../../hooks/media/useMediaUri";
 import { radii } from "../../theme/metrics";
 import { Icon } from "../Icon";
 

@@ -1,5 +1,5 @@
 import { findQueuedStatusChange } from "../../domain/actions";
-import { useReportOutboxItems } from "../../hooks/useOutbox";
+import { useReportOutboxItems } from "../../hooks/sync/useOutbox";
 import { STATUS_OPTIONS } from "../../messages/options";
 import { Callout } from "../feedback/Callout";
 

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 
-import { useDistanceText } from "../../hooks/useLocation";
+import { useDistanceText } from "../../hooks/location/useLocation";
 import { formatAge, joinParts } from "../../messages/format";
 import { spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";

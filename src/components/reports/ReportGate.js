@@ -1,4 +1,4 @@
-import { useReport } from "../../hooks/useReports";
+import { useReport } from "../../hooks/reports/useReports";
 import { MissingRecordScreen } from "../layout/MissingRecordScreen";
 
 /** Renders `children(report)`, or a screen that says that the report has left the phone. */

@@ -1,5 +1,5 @@
 import { isItemStopped } from "../../domain/unsentWork";
-import { useReportOutboxItems } from "../../hooks/useOutbox";
+import { useReportOutboxItems } from "../../hooks/sync/useOutbox";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { Row } from "../layout/Row";

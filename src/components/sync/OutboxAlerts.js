@@ -3,8 +3,8 @@ import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { isItemStopped } from "../../domain/unsentWork";
-import { useOutboxItems } from "../../hooks/useOutbox";
-import { useReport } from "../../hooks/useReports";
+import { useReport } from "../../hooks/reports/useReports";
+import { useOutboxItems } from "../../hooks/sync/useOutbox";
 import { describeItem, describeRefusal, identifyItemVehicle } from "../../messages/outbox";
 import { AppText } from "../AppText";
 import { IconTile } from "../IconTile";

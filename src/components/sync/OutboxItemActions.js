@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useDiscardItem, useRetryItem } from "../../hooks/useOutboxActions";
+import { useDiscardItem, useRetryItem } from "../../hooks/sync/useOutboxActions";
 import { describeDiscard, describeItem } from "../../messages/outbox";
 import { Row } from "../layout/Row";
 import { DiscardButton } from "./DiscardButton";

@@ -4,8 +4,8 @@ import { PasswordField } from "../../components/account/PasswordField";
 import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { Card } from "../../components/layout/Card";
 import { useSession } from "../../context/SessionContext";
-import { useAccountForm } from "../../hooks/useAccountForm";
-import { useAcceptInvite } from "../../hooks/useSignIn";
+import { useAccountForm } from "../../hooks/account/useAccountForm";
+import { useAcceptInvite } from "../../hooks/account/useSignIn";
 import { CodeField } from "./CodeField";
 import { SignedInNotice } from "./SignedInNotice";
 

@@ -1,17 +1,17 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "../../components/AppText";
-import { Button } from "../../components/Button";
 import { AccountSection } from "../../components/account/AccountSection";
 import { Intro } from "../../components/account/Intro";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/layout/Card";
 import { ListCard } from "../../components/layout/ListCard";
 import { ListRow } from "../../components/layout/ListRow";
 import { Screen } from "../../components/layout/Screen";
 import { useSession } from "../../context/SessionContext";
-import { useAssignmentCheck } from "../../hooks/useAssignmentCheck";
-import { useOwnDeletionRequest } from "../../hooks/useOwnDeletionRequest";
+import { useAssignmentCheck } from "../../hooks/account/useAssignmentCheck";
+import { useOwnDeletionRequest } from "../../hooks/account/useOwnDeletionRequest";
 import { getErrorMessage } from "../../messages/errors";
 import { formatTime } from "../../messages/format";
 

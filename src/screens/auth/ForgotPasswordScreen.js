@@ -1,8 +1,8 @@
-import { Button } from "../../components/Button";
 import { AccountFormScreen } from "../../components/account/AccountFormScreen";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/layout/Card";
-import { useAccountForm } from "../../hooks/useAccountForm";
-import { useRequestPasswordReset } from "../../hooks/useSignIn";
+import { useAccountForm } from "../../hooks/account/useAccountForm";
+import { useRequestPasswordReset } from "../../hooks/account/useSignIn";
 import { EmailField } from "./EmailField";
 
 const INTRO = {

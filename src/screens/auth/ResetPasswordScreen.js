@@ -1,9 +1,9 @@
-import { Button } from "../../components/Button";
 import { AccountFormScreen } from "../../components/account/AccountFormScreen";
 import { PasswordField } from "../../components/account/PasswordField";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/layout/Card";
-import { useAccountForm } from "../../hooks/useAccountForm";
-import { useResetPassword } from "../../hooks/useSignIn";
+import { useAccountForm } from "../../hooks/account/useAccountForm";
+import { useResetPassword } from "../../hooks/account/useSignIn";
 import { CodeField } from "./CodeField";
 import { SignedInNotice } from "./SignedInNotice";
 

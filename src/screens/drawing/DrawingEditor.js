@@ -15,7 +15,7 @@ import {
 	STROKE_WIDTHS,
 	undoChange,
 } from "../../domain/drawing";
-import { useDrawingEditor } from "../../hooks/useDrawingEditor";
+import { useDrawingEditor } from "../../hooks/inspection/useDrawingEditor";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { DAMAGE_OPTIONS, DRAWING_TITLE } from "../../messages/drawing";
 import { spacing } from "../../theme/metrics";

@@ -4,9 +4,9 @@ import { Screen } from "../../components/layout/Screen";
 import { ReadOnlyCallout } from "../../components/reports/ReadOnlyCallout";
 import { ReportGate } from "../../components/reports/ReportGate";
 import { findRefusedItem } from "../../domain/unsentWork";
-import { useCanEditRecord } from "../../hooks/useCanEditRecord";
-import { useReportDrafts } from "../../hooks/useDrafts";
-import { useReportOutboxItems } from "../../hooks/useOutbox";
+import { useCanEditRecord } from "../../hooks/inspection/useCanEditRecord";
+import { useReportDrafts } from "../../hooks/sync/useDrafts";
+import { useReportOutboxItems } from "../../hooks/sync/useOutbox";
 import { DRAWING_TITLE } from "../../messages/drawing";
 import { DrawingEditor } from "./DrawingEditor";
 

@@ -15,8 +15,8 @@ import { Screen } from "../../components/layout/Screen";
 import { Section } from "../../components/layout/Section";
 import { createDateRanges } from "../../domain/insights";
 import { serializeDate } from "../../domain/schedule";
+import { useShareReportsCsv } from "../../hooks/reports/useInsights";
 import { useAreaClock } from "../../hooks/useAreaClock";
-import { useShareReportsCsv } from "../../hooks/useInsights";
 import { DATE_RANGE_LABELS } from "../../messages/insights";
 
 export function ExportReportsScreen() {

@@ -1,8 +1,8 @@
 import { Button } from "../../components/Button";
 import { QueryScreen } from "../../components/layout/QueryScreen";
 import { TabHeader } from "../../components/layout/TabHeader";
+import { useInsights } from "../../hooks/reports/useInsights";
 import { useArea } from "../../hooks/useArea";
-import { useInsights } from "../../hooks/useInsights";
 import { formatTime, joinParts } from "../../messages/format";
 import { InsightsContent } from "./InsightsContent";
 

@@ -10,7 +10,7 @@ import { SkeletonList } from "../../components/feedback/SkeletonList";
 import { Screen } from "../../components/layout/Screen";
 import { Section } from "../../components/layout/Section";
 import { ReportCard } from "../../components/reports/ReportCard";
-import { useFilteredReports } from "../../hooks/useInsights";
+import { useFilteredReports } from "../../hooks/reports/useInsights";
 import { getErrorMessage } from "../../messages/errors";
 import { formatCount } from "../../messages/format";
 import { spacing } from "../../theme/metrics";

@@ -7,7 +7,7 @@ import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/layout/Screen";
 import { ReadOnlyCallout } from "../../components/reports/ReadOnlyCallout";
-import { useCanEditRecord } from "../../hooks/useCanEditRecord";
+import { useCanEditRecord } from "../../hooks/inspection/useCanEditRecord";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { getErrorMessage } from "../../messages/errors";
 import { DraftStatus } from "./DraftStatus";

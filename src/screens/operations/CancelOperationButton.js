@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { ConfirmSheet } from "../../components/feedback/ConfirmSheet";
 import { OnlineButton } from "../../components/feedback/OnlineButton";
-import { useSaveOperation } from "../../hooks/useSaveOperation";
+import { useSaveOperation } from "../../hooks/operations/useSaveOperation";
 import { formatCount } from "../../messages/format";
 import { formatSchedule, OPERATION_ERROR_MESSAGES } from "../../messages/operations";
 

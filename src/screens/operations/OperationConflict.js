@@ -1,5 +1,5 @@
 import { ConflictChoice } from "../../components/sync/ConflictChoice";
-import { useReports } from "../../hooks/useReports";
+import { useReports } from "../../hooks/reports/useReports";
 import { formatOperationDate, formatStopName } from "../../messages/operations";
 
 export function OperationConflict({ conflict, isSaving, onSave }) {

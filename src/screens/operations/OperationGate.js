@@ -1,5 +1,5 @@
 import { MissingRecordScreen } from "../../components/layout/MissingRecordScreen";
-import { useOperation } from "../../hooks/useOperations";
+import { useOperation } from "../../hooks/operations/useOperations";
 
 /** Renders `children(operation)`, or a screen that says that the operation has left the phone. */
 export function OperationGate({ operationId, children }) {

@@ -4,7 +4,7 @@ import { AppText } from "../../components/AppText";
 import { Callout } from "../../components/feedback/Callout";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/layout/Row";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { useSyncStatus } from "../../hooks/sync/useSyncStatus";
 import { formatCount, joinParts } from "../../messages/format";
 import { formatLastSync } from "../../messages/operations";
 import { identifyVehicle } from "../../messages/vehicle";

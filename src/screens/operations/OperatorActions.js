@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { findStop, isStopPending } from "../../domain/operations";
-import { useReportOperation } from "../../hooks/useOperations";
+import { useReportOperation } from "../../hooks/operations/useOperations";
 import { OutcomeButtons } from "./OutcomeButtons";
 
 /** Report detail's footer for an operator, while the report is approved or scheduled. */

@@ -9,8 +9,8 @@ import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { Screen } from "../../components/layout/Screen";
 import { ReportGate } from "../../components/reports/ReportGate";
 import { findStop, isStopPending, isStopWithdrawn } from "../../domain/operations";
+import { useRecordOutcome } from "../../hooks/operations/useRecordOutcome";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
-import { useRecordOutcome } from "../../hooks/useRecordOutcome";
 import {
 	CREW_OFFLINE_MESSAGE,
 	describeWithdrawal,

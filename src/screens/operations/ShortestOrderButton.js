@@ -5,7 +5,7 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { LocationDeniedSheet } from "../../components/maps/LocationDeniedSheet";
 import { optimizeStopOrder } from "../../domain/stopOrder";
-import { useLocateAction } from "../../hooks/useLocateAction";
+import { useLocateAction } from "../../hooks/location/useLocateAction";
 import { formatDistance } from "../../messages/format";
 
 // Distances are shown to the nearest 10 m.

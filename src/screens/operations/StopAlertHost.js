@@ -19,7 +19,7 @@ import { PlateBadge } from "../../components/reports/PlateBadge";
 import { ReportSummary } from "../../components/reports/ReportSummary";
 import { useAppearance } from "../../context/AppearanceContext";
 import { useAdapters } from "../../context/ServicesContext";
-import { useStopAlerts } from "../../hooks/useStopAlerts";
+import { useStopAlerts } from "../../hooks/operations/useStopAlerts";
 import { joinParts } from "../../messages/format";
 import { describeWithdrawal, formatSchedule } from "../../messages/operations";
 import { spacing } from "../../theme/metrics";

@@ -1,5 +1,5 @@
 import { ReportGate } from "../../components/reports/ReportGate";
-import { useEnqueue } from "../../hooks/useOutbox";
+import { useEnqueue } from "../../hooks/sync/useOutbox";
 import { CLOSE_REASON_OPTIONS } from "../../messages/options";
 import { identifyVehicle } from "../../messages/vehicle";
 import { ReasonForm } from "./forms/ReasonForm";

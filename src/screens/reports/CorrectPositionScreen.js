@@ -6,7 +6,7 @@ import { Callout } from "../../components/feedback/Callout";
 import { FormField } from "../../components/forms/FormField";
 import { Card } from "../../components/layout/Card";
 import { ReportGate } from "../../components/reports/ReportGate";
-import { useCorrectPosition } from "../../hooks/useReportWrites";
+import { useCorrectPosition } from "../../hooks/reports/useReportWrites";
 import { formatCoordinates } from "../../messages/format";
 import { PositionField } from "./forms/PositionField";
 import { isActionSettling, ReportActionForm } from "./forms/ReportActionForm";

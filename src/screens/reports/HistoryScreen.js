@@ -5,7 +5,7 @@ import { Screen } from "../../components/layout/Screen";
 import { Section } from "../../components/layout/Section";
 import { ReportGate } from "../../components/reports/ReportGate";
 import { ReportSummary } from "../../components/reports/ReportSummary";
-import { useHistory } from "../../hooks/useHistory";
+import { useHistory } from "../../hooks/reports/useHistory";
 import { formatDate, formatTime } from "../../messages/format";
 import { Timeline } from "./Timeline";
 

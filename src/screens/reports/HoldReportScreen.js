@@ -1,5 +1,5 @@
 import { ReportGate } from "../../components/reports/ReportGate";
-import { usePlaceHold } from "../../hooks/useReportWrites";
+import { usePlaceHold } from "../../hooks/reports/useReportWrites";
 import { HOLD_REASON_OPTIONS } from "../../messages/options";
 import { ReasonForm } from "./forms/ReasonForm";
 

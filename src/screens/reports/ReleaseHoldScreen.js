@@ -6,7 +6,7 @@ import { HoldCallout } from "../../components/reports/HoldCallout";
 import { ReportGate } from "../../components/reports/ReportGate";
 import { ReportSummary } from "../../components/reports/ReportSummary";
 import { isReportOpen } from "../../domain/statuses";
-import { useReleaseHold } from "../../hooks/useReportWrites";
+import { useReleaseHold } from "../../hooks/reports/useReportWrites";
 import { ReportActionForm } from "./forms/ReportActionForm";
 
 const TITLE = "Release hold";

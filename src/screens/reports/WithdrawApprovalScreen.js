@@ -1,5 +1,5 @@
 import { ReportGate } from "../../components/reports/ReportGate";
-import { useWithdrawApproval } from "../../hooks/useReportWrites";
+import { useWithdrawApproval } from "../../hooks/reports/useReportWrites";
 import { ReasonForm } from "./forms/ReasonForm";
 
 const TITLE = "Withdraw approval";

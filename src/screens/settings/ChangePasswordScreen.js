@@ -1,12 +1,12 @@
-import { Button } from "../../components/Button";
 import { AccountFormScreen } from "../../components/account/AccountFormScreen";
 import { PasswordField } from "../../components/account/PasswordField";
+import { Button } from "../../components/Button";
 import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { Card } from "../../components/layout/Card";
 import { useSession } from "../../context/SessionContext";
-import { useAccountForm } from "../../hooks/useAccountForm";
+import { useAccountForm } from "../../hooks/account/useAccountForm";
+import { useChangePassword } from "../../hooks/account/useProfile";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
-import { useChangePassword } from "../../hooks/useProfile";
 
 const INTRO = {
 	icon: "key-outline",

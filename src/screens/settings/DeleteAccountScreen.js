@@ -6,7 +6,10 @@ import { OnlineButton } from "../../components/feedback/OnlineButton";
 import { QueryContent } from "../../components/feedback/QueryContent";
 import { Screen } from "../../components/layout/Screen";
 import { useSession } from "../../context/SessionContext";
-import { useOwnDeletionRequest, useRequestDeletion } from "../../hooks/useOwnDeletionRequest";
+import {
+	useOwnDeletionRequest,
+	useRequestDeletion,
+} from "../../hooks/account/useOwnDeletionRequest";
 import { ACCOUNT_ERROR_MESSAGES, describeDeletionDeadline } from "../../messages/account";
 import { DeletionScope } from "./DeletionScope";
 

@@ -3,9 +3,9 @@ import { DisplayNameField } from "../../components/account/DisplayNameField";
 import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { Card } from "../../components/layout/Card";
 import { useSession } from "../../context/SessionContext";
-import { useAccountForm } from "../../hooks/useAccountForm";
+import { useAccountForm } from "../../hooks/account/useAccountForm";
+import { useUpdateProfile } from "../../hooks/account/useProfile";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
-import { useUpdateProfile } from "../../hooks/useProfile";
 
 const INTRO = {
 	icon: "person-outline",

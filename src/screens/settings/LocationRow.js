@@ -1,6 +1,6 @@
 import { ListRow } from "../../components/layout/ListRow";
 import { useAdapters } from "../../context/ServicesContext";
-import { useLocation } from "../../hooks/useLocation";
+import { useLocation } from "../../hooks/location/useLocation";
 
 const PERMISSION_DESCRIPTIONS = {
 	granted: { tone: "success", title: "Location is on", subtitle: "Used while Kerbline is open" },

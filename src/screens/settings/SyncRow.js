@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Badge } from "../../components/Badge";
 import { ListRow } from "../../components/layout/ListRow";
-import { useUnsentWork } from "../../hooks/useSignOut";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { useUnsentWork } from "../../hooks/account/useSignOut";
+import { useSyncStatus } from "../../hooks/sync/useSyncStatus";
 import { formatDateTime } from "../../messages/format";
 
 function describeStatus({ isOnline, error, hasSynced }, { itemCount, stoppedCount }) {

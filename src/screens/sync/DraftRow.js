@@ -4,7 +4,7 @@ import { Row } from "../../components/layout/Row";
 import { DiscardButton } from "../../components/sync/DiscardButton";
 import { findEditRoute } from "../../components/sync/editRoutes";
 import { ItemButton } from "../../components/sync/ItemButton";
-import { useDiscardDraft } from "../../hooks/useSyncQueue";
+import { useDiscardDraft } from "../../hooks/sync/useSyncQueue";
 import { describeDiscard, describeItem } from "../../messages/outbox";
 import { EntryRow } from "./EntryRow";
 

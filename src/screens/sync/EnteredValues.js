@@ -4,9 +4,9 @@ import { AppText } from "../../components/AppText";
 import { DrawingView } from "../../components/drawing/DrawingView";
 import { Row } from "../../components/layout/Row";
 import { MediaImage } from "../../components/reports/MediaImage";
-import { useAdapters } from "../../context/ServicesContext";
 import { useAppearance } from "../../context/AppearanceContext";
-import { useMediaUri } from "../../hooks/useMediaUri";
+import { useAdapters } from "../../context/ServicesContext";
+import { useMediaUri } from "../../hooks/media/useMediaUri";
 import { listEnteredDetails } from "../../messages/outboxDetails";
 import { radii, spacing } from "../../theme/metrics";
 

@@ -1,7 +1,7 @@
 import { OutboxItemActions } from "../../components/sync/OutboxItemActions";
 import { isItemStopped } from "../../domain/unsentWork";
-import { useSendProgress } from "../../hooks/useOutbox";
-import { useIsOnline } from "../../hooks/useSyncStatus";
+import { useSendProgress } from "../../hooks/sync/useOutbox";
+import { useIsOnline } from "../../hooks/sync/useSyncStatus";
 import { describeItemState } from "../../messages/syncStatus";
 import { EntryRow } from "./EntryRow";
 

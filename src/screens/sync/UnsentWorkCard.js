@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import { ListCard } from "../../components/layout/ListCard";
 import { ListRow } from "../../components/layout/ListRow";
-import { useOperation } from "../../hooks/useOperations";
-import { useReport } from "../../hooks/useReports";
+import { useOperation } from "../../hooks/operations/useOperations";
+import { useReport } from "../../hooks/reports/useReports";
 import { joinParts } from "../../messages/format";
 import { formatSchedule } from "../../messages/operations";
 import { formatVehicleName } from "../../messages/vehicle";

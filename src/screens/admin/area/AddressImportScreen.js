@@ -6,8 +6,8 @@ import { ListCard } from "../../../components/layout/ListCard";
 import { ListRow } from "../../../components/layout/ListRow";
 import { Screen } from "../../../components/layout/Screen";
 import { Section } from "../../../components/layout/Section";
+import { useAddressImport } from "../../../hooks/admin/useAreaImports";
 import { useArea } from "../../../hooks/useArea";
-import { useAddressImport } from "../../../hooks/useAreaImports";
 import {
 	ADDRESS_ERROR_MESSAGES,
 	formatAddressCount,

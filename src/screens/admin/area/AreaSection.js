@@ -8,8 +8,8 @@ import { Section } from "../../../components/layout/Section";
 import { AppMap } from "../../../components/maps/AppMap";
 import { AreaOutline } from "../../../components/maps/AreaOutline";
 import { computeAreaRegion } from "../../../domain/geo";
+import { useIsOnline } from "../../../hooks/sync/useSyncStatus";
 import { useArea } from "../../../hooks/useArea";
-import { useIsOnline } from "../../../hooks/useSyncStatus";
 import { describeNoticePeriod, formatAddressCount } from "../../../messages/area";
 import { joinParts } from "../../../messages/format";
 

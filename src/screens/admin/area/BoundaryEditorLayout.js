@@ -6,8 +6,8 @@ import { IconButton } from "../../../components/IconButton";
 import { ButtonRow } from "../../../components/layout/ButtonRow";
 import { Screen } from "../../../components/layout/Screen";
 import { listRings } from "../../../domain/geo";
-import { useBoundaryImport } from "../../../hooks/useAreaImports";
-import { useIsOnline } from "../../../hooks/useSyncStatus";
+import { useBoundaryImport } from "../../../hooks/admin/useAreaImports";
+import { useIsOnline } from "../../../hooks/sync/useSyncStatus";
 import { BOUNDARY_ERROR_MESSAGES, getCauseMessage } from "../../../messages/area";
 import { BoundaryMap } from "./BoundaryMap";
 

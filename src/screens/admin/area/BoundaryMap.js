@@ -8,7 +8,7 @@ import { MapPin } from "../../../components/maps/MapPin";
 import { useAppearance } from "../../../context/AppearanceContext";
 import { listEditableVertices } from "../../../domain/boundary";
 import { computeAreaRegion, computeRegion, convertRingToPositions } from "../../../domain/geo";
-import { useLocation } from "../../../hooks/useLocation";
+import { useLocation } from "../../../hooks/location/useLocation";
 import { spacing } from "../../../theme/metrics";
 import { BoundaryHint } from "./BoundaryHint";
 import { BoundaryShape } from "./BoundaryShape";

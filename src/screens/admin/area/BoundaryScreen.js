@@ -9,9 +9,9 @@ import { DiscardGuard } from "../../../components/forms/DiscardGuard";
 import { Screen } from "../../../components/layout/Screen";
 import { serializeRings } from "../../../domain/boundary";
 import { listRings } from "../../../domain/geo";
-import { usePreviewBoundary, useUpdateArea } from "../../../hooks/useAreaWrites";
-import { useBoundaryEditor } from "../../../hooks/useBoundaryEditor";
-import { useExactArea } from "../../../hooks/useExactArea";
+import { usePreviewBoundary, useUpdateArea } from "../../../hooks/admin/useAreaWrites";
+import { useBoundaryEditor } from "../../../hooks/admin/useBoundaryEditor";
+import { useExactArea } from "../../../hooks/admin/useExactArea";
 import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
 import {
 	BOUNDARY_ERROR_MESSAGES,

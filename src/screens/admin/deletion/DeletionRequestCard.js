@@ -8,7 +8,7 @@ import { OnlineButton } from "../../../components/feedback/OnlineButton";
 import { Card } from "../../../components/layout/Card";
 import { Row } from "../../../components/layout/Row";
 import { isDeletionDueSoon } from "../../../domain/users";
-import { useCompleteDeletionRequest } from "../../../hooks/useDeletionRequests";
+import { useCompleteDeletionRequest } from "../../../hooks/admin/useDeletionRequests";
 import { formatDate } from "../../../messages/format";
 import { describeRemainingDays, USER_ERROR_MESSAGES } from "../../../messages/users";
 

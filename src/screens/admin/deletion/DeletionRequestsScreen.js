@@ -4,7 +4,7 @@ import { ListRow } from "../../../components/layout/ListRow";
 import { QueryScreen } from "../../../components/layout/QueryScreen";
 import { Section } from "../../../components/layout/Section";
 import { listOpenDeletionRequests } from "../../../domain/users";
-import { useDeletionRequests } from "../../../hooks/useDeletionRequests";
+import { useDeletionRequests } from "../../../hooks/admin/useDeletionRequests";
 import { formatDate } from "../../../messages/format";
 import { DeletionRequestCard } from "./DeletionRequestCard";
 

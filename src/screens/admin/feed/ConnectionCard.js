@@ -9,7 +9,7 @@ import { IconTile } from "../../../components/IconTile";
 import { Card } from "../../../components/layout/Card";
 import { Row } from "../../../components/layout/Row";
 import { getFeedHealth } from "../../../domain/feed";
-import { useTestFeedConnection } from "../../../hooks/useFeed";
+import { useTestFeedConnection } from "../../../hooks/admin/useFeed";
 import {
 	describeConnectionTest,
 	FEED_HEALTH_OPTIONS,

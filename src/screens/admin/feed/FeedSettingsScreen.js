@@ -7,7 +7,7 @@ import { FormField } from "../../../components/forms/FormField";
 import { Card } from "../../../components/layout/Card";
 import { Screen } from "../../../components/layout/Screen";
 import { createFeedFormValues, createFeedRequest } from "../../../domain/feed";
-import { useSaveFeed } from "../../../hooks/useFeed";
+import { useSaveFeed } from "../../../hooks/admin/useFeed";
 import { FEED_FIELD_ERROR_MESSAGES, FEED_PROTOCOL_OPTIONS } from "../../../messages/feed";
 import { showSaveError } from "../showSaveError";
 import { FixMyStreetFields, PolledFeedFields } from "./ProtocolFields";

@@ -2,8 +2,8 @@ import { useState } from "react";
 
 import { Button } from "../../../components/Button";
 import { ConfirmSheet } from "../../../components/feedback/ConfirmSheet";
-import { useIsOnline } from "../../../hooks/useSyncStatus";
-import { useUpdateUser } from "../../../hooks/useUsers";
+import { useUpdateUser } from "../../../hooks/admin/useUsers";
+import { useIsOnline } from "../../../hooks/sync/useSyncStatus";
 import { USER_ERROR_MESSAGES } from "../../../messages/users";
 
 const DEACTIVATION = {

@@ -1,6 +1,6 @@
 import { EmptyState } from "../../../components/feedback/EmptyState";
 import { QueryScreen } from "../../../components/layout/QueryScreen";
-import { useInvites } from "../../../hooks/useInvites";
+import { useInvites } from "../../../hooks/admin/useInvites";
 import { InviteButton } from "./InviteButton";
 import { InviteCard } from "./InviteCard";
 

@@ -6,8 +6,8 @@ import { DiscardGuard } from "../../../components/forms/DiscardGuard";
 import { FormField } from "../../../components/forms/FormField";
 import { Card } from "../../../components/layout/Card";
 import { Screen } from "../../../components/layout/Screen";
-import { useCreateInvite } from "../../../hooks/useInvites";
-import { useUsers } from "../../../hooks/useUsers";
+import { useCreateInvite } from "../../../hooks/admin/useInvites";
+import { useUsers } from "../../../hooks/admin/useUsers";
 import { ROLE_OPTIONS } from "../../../messages/options";
 import { showSaveError } from "../showSaveError";
 

@@ -13,7 +13,7 @@ import { QueryScreen } from "../../../components/layout/QueryScreen";
 import { Row } from "../../../components/layout/Row";
 import { Screen } from "../../../components/layout/Screen";
 import { useSession } from "../../../context/SessionContext";
-import { useUpdateUser, useUsers } from "../../../hooks/useUsers";
+import { useUpdateUser, useUsers } from "../../../hooks/admin/useUsers";
 import { getErrorMessage } from "../../../messages/errors";
 import { formatDate } from "../../../messages/format";
 import { ROLE_OPTIONS } from "../../../messages/options";

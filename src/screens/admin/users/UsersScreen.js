@@ -10,7 +10,7 @@ import { QueryScreen } from "../../../components/layout/QueryScreen";
 import { Section } from "../../../components/layout/Section";
 import { useSession } from "../../../context/SessionContext";
 import { searchUsers } from "../../../domain/users";
-import { useUsers } from "../../../hooks/useUsers";
+import { useUsers } from "../../../hooks/admin/useUsers";
 import { joinParts } from "../../../messages/format";
 import { ROLE_OPTIONS } from "../../../messages/options";
 import { InviteButton } from "./InviteButton";

@@ -13,10 +13,10 @@ import { Screen } from "../../../components/layout/Screen";
 import { ReadOnlyCallout } from "../../../components/reports/ReadOnlyCallout";
 import { ReportGate } from "../../../components/reports/ReportGate";
 import { ReportSummary } from "../../../components/reports/ReportSummary";
+import { useAvailableActions } from "../../../hooks/reports/useAvailableActions";
+import { useEnqueue } from "../../../hooks/sync/useOutbox";
 import { useArea } from "../../../hooks/useArea";
-import { useAvailableActions } from "../../../hooks/useAvailableActions";
 import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
-import { useEnqueue } from "../../../hooks/useOutbox";
 import { formatCount, formatDate } from "../../../messages/format";
 
 const TITLE = "Record a notice";

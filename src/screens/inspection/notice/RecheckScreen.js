@@ -13,9 +13,9 @@ import { Screen } from "../../../components/layout/Screen";
 import { ReadOnlyCallout } from "../../../components/reports/ReadOnlyCallout";
 import { ReportGate } from "../../../components/reports/ReportGate";
 import { ReportSummary } from "../../../components/reports/ReportSummary";
-import { useAvailableActions } from "../../../hooks/useAvailableActions";
+import { useAvailableActions } from "../../../hooks/reports/useAvailableActions";
+import { useEnqueue } from "../../../hooks/sync/useOutbox";
 import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
-import { useEnqueue } from "../../../hooks/useOutbox";
 import { identifyVehicle } from "../../../messages/vehicle";
 import { EarlierVisitCard } from "./EarlierVisitCard";
 

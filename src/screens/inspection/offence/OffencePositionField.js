@@ -11,7 +11,7 @@ import { GpsFailureCallout } from "../../../components/maps/LocationCallouts";
 import { PositionPicker } from "../../../components/maps/PositionPicker";
 import { computeDistanceMetres } from "../../../domain/geo";
 import { isOnSite } from "../../../domain/offence";
-import { useGpsFix } from "../../../hooks/useGpsFix";
+import { useGpsFix } from "../../../hooks/location/useGpsFix";
 import { formatCoordinates, formatDistance } from "../../../messages/format";
 
 const FALLBACK_MESSAGE = "The pin starts at the report's position.";

@@ -2,8 +2,8 @@ import { Field } from "../../../components/forms/Field";
 import { CaptureButtons } from "../../../components/media/CaptureButtons";
 import { MediaGrid } from "../../../components/media/MediaGrid";
 import { listInspectionMedia } from "../../../domain/media";
-import { useAvailableActions } from "../../../hooks/useAvailableActions";
-import { useInspectionCapture } from "../../../hooks/useInspectionMedia";
+import { useInspectionCapture } from "../../../hooks/inspection/useInspectionMedia";
+import { useAvailableActions } from "../../../hooks/reports/useAvailableActions";
 
 export function SheetMediaField({ report, error }) {
 	const canEdit = useAvailableActions(report).edit;

@@ -5,7 +5,7 @@ import { Card } from "../../../components/layout/Card";
 import { EDITABLE_FIELDS, EMPTY_SHEET } from "../../../domain/records";
 import { normalizeSheet } from "../../../domain/sheet";
 import { listMissingFields } from "../../../domain/submission";
-import { useRecordForm } from "../../../hooks/useRecordForm";
+import { useRecordForm } from "../../../hooks/inspection/useRecordForm";
 import { pickFields } from "../../../utils/objects";
 import { RecordFormGate } from "../RecordFormGate";
 import { RecordFormScreen } from "../RecordFormScreen";

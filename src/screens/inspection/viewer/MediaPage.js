@@ -7,7 +7,7 @@ import { Button } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
 import { useAppearance } from "../../../context/AppearanceContext";
 import { useAdapters } from "../../../context/ServicesContext";
-import { useMediaUri } from "../../../hooks/useMediaUri";
+import { useMediaUri } from "../../../hooks/media/useMediaUri";
 import { getErrorMessage } from "../../../messages/errors";
 import { spacing } from "../../../theme/metrics";
 import { ZoomableImage } from "./ZoomableImage";

@@ -5,7 +5,7 @@ import { Section } from "../../../components/layout/Section";
 import { listPhotos } from "../../../domain/media";
 import { findNewOffenceDraft } from "../../../domain/offence";
 import { listMissingFields } from "../../../domain/submission";
-import { useReportDrafts } from "../../../hooks/useDrafts";
+import { useReportDrafts } from "../../../hooks/sync/useDrafts";
 import { formatFieldValue } from "../../../messages/fields";
 import { formatCount, joinParts } from "../../../messages/format";
 import { OFFENCE_TYPE_OPTIONS } from "../../../messages/options";

@@ -5,7 +5,7 @@ import { Button } from "../../../components/Button";
 import { SkeletonList } from "../../../components/feedback/SkeletonList";
 import { Card } from "../../../components/layout/Card";
 import { Section } from "../../../components/layout/Section";
-import { useHistory } from "../../../hooks/useHistory";
+import { useHistory } from "../../../hooks/reports/useHistory";
 import { getErrorMessage } from "../../../messages/errors";
 import { formatDateTime } from "../../../messages/format";
 import { Timeline } from "../Timeline";

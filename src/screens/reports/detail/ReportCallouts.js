@@ -4,7 +4,7 @@ import { useState } from "react";
 import { Callout } from "../../../components/feedback/Callout";
 import { HoldCallout } from "../../../components/reports/HoldCallout";
 import { isAwaitingCollection, isEvidenceEditable } from "../../../domain/statuses";
-import { useReportOutboxItems } from "../../../hooks/useOutbox";
+import { useReportOutboxItems } from "../../../hooks/sync/useOutbox";
 import { formatDateTime, joinLines } from "../../../messages/format";
 import {
 	CLOSE_REASON_OPTIONS,

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator } from "react-native-paper";
 
 import { ActionMenu } from "../../../components/feedback/ActionMenu";
-import { useShareCaseFile } from "../../../hooks/useShareCaseFile";
-import { useIsOnline } from "../../../hooks/useSyncStatus";
+import { useShareCaseFile } from "../../../hooks/reports/useShareCaseFile";
+import { useIsOnline } from "../../../hooks/sync/useSyncStatus";
 
 export function ReportMenu({ report, actionNames }) {
 	const navigation = useNavigation();

@@ -7,8 +7,8 @@ import { ModalSheet } from "../../../components/feedback/ModalSheet";
 import { findEditRoute } from "../../../components/sync/editRoutes";
 import { useAdapters } from "../../../context/ServicesContext";
 import { listMissingFields } from "../../../domain/submission";
-import { useReportDrafts } from "../../../hooks/useDrafts";
-import { useEnqueue } from "../../../hooks/useOutbox";
+import { useReportDrafts } from "../../../hooks/sync/useDrafts";
+import { useEnqueue } from "../../../hooks/sync/useOutbox";
 import { formatMissingFields } from "../../../messages/reports";
 import { showErrorToast } from "../../../utils/toasts";
 

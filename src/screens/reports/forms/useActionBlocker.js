@@ -1,4 +1,4 @@
-import { useAvailableActions } from "../../../hooks/useAvailableActions";
+import { useAvailableActions } from "../../../hooks/reports/useAvailableActions";
 import { STATUS_OPTIONS } from "../../../messages/options";
 
 /** Returns why `actionName` is no longer possible on `report`, or null while it is. */

@@ -4,7 +4,7 @@ import { ModalSheet } from "../../../components/feedback/ModalSheet";
 import { ChoiceList } from "../../../components/forms/ChoiceList";
 import { IconButton } from "../../../components/IconButton";
 import { LocationDeniedCallout } from "../../../components/maps/LocationCallouts";
-import { useLocateAction } from "../../../hooks/useLocateAction";
+import { useLocateAction } from "../../../hooks/location/useLocateAction";
 import { SORT_OPTIONS } from "../../../messages/reports";
 
 function SortSheet({ order, onSelect, onClose }) {

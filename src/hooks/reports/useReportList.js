@@ -1,0 +1,31 @@
+import { useMemo } from "react";
+
+import { useSession } from "../../context/SessionContext";
+import { filterReports, listFilters, sortReports } from "../../domain/reportList";
+import { searchReports } from "../../domain/search";
+import { useArea } from "../useArea";
+import { useFocusedReports } from "./useFocusedReports";
+
+/**
+ * Returns every report, the ordered `matches` of the criteria, and `filterCounts`: for each of the
+ * user's filters, the number of search results that it would show.
+ */
+export function useReportList({ query, filter, sort }) {
+	const { user } = useSession();
+	const reports = useFocusedReports();
+	const hasNoticePeriod = useArea()?.noticePeriodDays !== 0;
+
+	const sortedReports = useMemo(() => sortReports(reports, sort), [reports, sort]);
+	const searchResults = useMemo(() => searchReports(sortedReports, query), [sortedReports, query]);
+	const filterCounts = useMemo(
+		() =>
+			listFilters(user.role, hasNoticePeriod).map((name) => ({
+				filter: name,
+				count: filterReports(searchResults, name).length,
+			})),
+		[searchResults, user.role, hasNoticePeriod],
+	);
+	const matches = useMemo(() => filterReports(searchResults, filter), [searchResults, filter]);
+
+	return { reports, matches, filterCounts };
+}

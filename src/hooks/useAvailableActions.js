@@ -1,9 +1,0 @@
-import { useSession } from "../context/SessionContext";
-import { getAvailableActions } from "../domain/actions";
-import { useReportOutboxItems } from "./useOutbox";
-
-/** Returns, by action name, whether the user can do it to `report` now. */
-export function useAvailableActions(report) {
-	const { user } = useSession();
-	return getAvailableActions(report, user.role, useReportOutboxItems(report.id));
-}
