@@ -11,7 +11,7 @@ from kerbline.core.geo import compute_bounding_box, compute_distance_metres
 from kerbline.history.models import EventType
 from kerbline.inspections.identifiers import compute_plate_key
 from kerbline.inspections.models import VehicleSheet
-from kerbline.reports.changes import check_not_held, check_status, record_change
+from kerbline.reports.changes import check_status, record_change
 from kerbline.reports.models import OPEN_STATUSES, TERMINAL_STATUSES, Report
 from kerbline.reports.schemas import (
     CloseRequest,
@@ -89,9 +89,6 @@ async def close_as_duplicate(write: AreaWrite, report: Report, main_report_id: U
         raise InvalidFieldError("duplicateOfId", "same_report", "duplicateOfId is the report's id")
     main_report = await get_report(write, main_report_id)
     check_status(main_report, OPEN_STATUSES)
-    # Closing ends the hold, which would leave the same vehicle free to be collected.
-    if main_report.hold is None:
-        check_not_held(report)
 
     close_report(write, report, CloseRequest(reason_code=CloseReason.DUPLICATE), main_report)
     details = {"duplicateId": report.id, "referenceNumber": report.reference_number}

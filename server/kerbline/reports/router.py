@@ -61,7 +61,9 @@ async def correct_position(
     return serialize_report(write, report)
 
 
-@router.post("/reports/{report_id}/close", responses=describe_errors(InvalidStatusError))
+@router.post(
+    "/reports/{report_id}/close", responses=describe_errors(InvalidStatusError, ReportHeldError)
+)
 async def close_report(
     report_id: UUID, body: CloseRequest, write: AgentWrite, idempotency: RequestIdempotency
 ) -> ReportResponse:

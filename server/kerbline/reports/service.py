@@ -9,7 +9,7 @@ from kerbline.areas.service import check_inside_area, get_area
 from kerbline.core.errors import InvalidFieldError, VersionConflictError
 from kerbline.history.models import EventType
 from kerbline.history.service import add_event, compute_diff
-from kerbline.reports.changes import change_status, check_status, record_change
+from kerbline.reports.changes import change_status, check_not_held, check_status, record_change
 from kerbline.reports.models import (
     EDITABLE_STATUSES,
     ReferenceCounter,
@@ -18,7 +18,7 @@ from kerbline.reports.models import (
     ReportStatus,
 )
 from kerbline.reports.schemas import CloseRequest, ReportPosition, ReportUpdateRequest
-from kerbline.reports.values import Closure
+from kerbline.reports.values import CloseReason, Closure
 from kerbline.reports.visibility import serialize_report
 
 
@@ -116,6 +116,9 @@ def close_report(
 ) -> None:
     """Close `report` and end its hold. `main_report` is the report that it duplicates."""
     check_reason_note(request.reason_code, request.note)
+    # Ending the hold would leave the vehicle free to be collected under its other report.
+    if request.reason_code == CloseReason.DUPLICATE and not (main_report and main_report.hold):
+        check_not_held(report)
     details = request.model_dump()
     if main_report:
         details |= {

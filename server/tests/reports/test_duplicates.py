@@ -138,3 +138,12 @@ async def test_duplicate_returns_409_when_only_the_duplicate_is_held(agent):
     await post_hold(agent, report)
 
     assert read_error(await post_duplicate(agent, report, main_report)) == (409, "report_held")
+
+
+async def test_held_report_cannot_be_closed_as_a_duplicate_without_a_link(agent):
+    report = await create_report(agent)
+    await post_hold(agent, report)
+
+    response = await post_close(agent, report, reasonCode="duplicate")
+
+    assert read_error(response) == (409, "report_held")
