@@ -1,15 +1,19 @@
 import errno
 import hashlib
+import io
 import os
+from datetime import UTC, datetime, timedelta
 from tempfile import SpooledTemporaryFile
 
 import pytest
+import time_machine
 
 from kerbline.core.body_limits import MEGABYTE
 from kerbline.media import storage
 from kerbline.media.jobs import MIN_ORPHAN_AGE, delete_orphaned_files
-from kerbline.media.models import Media
-from tests.support.media import post_media
+from kerbline.media.models import Media, MediaKind
+from kerbline.media.storage import store_file
+from tests.support.media import create_image, post_media
 from tests.support.reports import create_report, get_report
 from tests.support.workflow import read_error, upload_photo
 
@@ -24,10 +28,9 @@ def list_files(directory):
     return [path for path in directory.rglob("*") if path.is_file()]
 
 
-def backdate_files(directory):
-    for path in list_files(directory):
-        modified_at = path.stat().st_mtime - MIN_ORPHAN_AGE.total_seconds() - 1
-        os.utime(path, (modified_at, modified_at))
+async def run_job_after_min_orphan_age(resources):
+    with time_machine.travel(datetime.now(UTC) + 2 * MIN_ORPHAN_AGE):
+        await delete_orphaned_files(resources)
 
 
 def raise_no_space(descriptor):
@@ -83,9 +86,8 @@ async def test_job_deletes_only_the_files_of_removed_media(agent, resources, med
     await upload_photo(agent, report)
     expected_files = set(list_files(media_directory))
     await agent.delete(f"/media/{await upload_photo(agent, report)}")
-    backdate_files(media_directory)
 
-    await delete_orphaned_files(resources)
+    await run_job_after_min_orphan_age(resources)
 
     assert set(list_files(media_directory)) == expected_files
 
@@ -94,6 +96,20 @@ async def test_job_keeps_recent_files_without_a_row(agent, resources, media_dire
     await agent.delete(f"/media/{await upload_photo(agent, await create_report(agent))}")
 
     await delete_orphaned_files(resources)
+
+    assert len(list_files(media_directory)) == 2
+
+
+@pytest.mark.parametrize("user_count", [0, 1])
+async def test_job_keeps_the_files_of_an_earlier_database(
+    resources, media_directory, create_client, area, user_count
+):
+    with time_machine.travel(datetime.now(UTC) + timedelta(hours=1)):
+        await store_file(resources.settings, MediaKind.PHOTO, io.BytesIO(create_image()))
+        for _ in range(user_count):
+            await create_client("admin", area)
+
+    await run_job_after_min_orphan_age(resources)
 
     assert len(list_files(media_directory)) == 2
 
