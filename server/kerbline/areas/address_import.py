@@ -53,3 +53,4 @@ async def replace_addresses(write: AreaWrite, addresses: list[Address]) -> None:
         )
     area = await get_area(write)
     area.address_count = len(addresses)
+    area.version += 1

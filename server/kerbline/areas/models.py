@@ -25,6 +25,8 @@ class Area(Base):
     )
     # The exact shape as WKB, for coverage checks.
     boundary: Mapped[bytes] = mapped_column(deferred=True, deferred_raiseload=True)
+    # Incremented when the boundary changes; `version` is incremented by any change.
+    boundary_version: Mapped[int] = mapped_column(server_default="1")
     address_count: Mapped[int] = mapped_column(server_default="0")
     version: Mapped[int] = mapped_column(default=1)
 

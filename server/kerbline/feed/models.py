@@ -73,7 +73,7 @@ class Feed(Base):
     poll_failure_count: Mapped[int] = mapped_column(default=0)
     polled_until: Mapped[datetime | None]
     full_read_at: Mapped[datetime | None]
-    full_read_area_version: Mapped[int | None]
+    full_read_boundary_version: Mapped[int | None]
     # History up to this change number has been converted to status updates.
     derived_change_number: Mapped[int] = mapped_column(BigInteger)
 

@@ -76,7 +76,9 @@ def get_incremental_start(feed: Feed, area: Area, now: datetime) -> datetime | N
     """Return None when a full read is due."""
     if feed.polled_until is None or feed.full_read_at is None:
         return None
-    if feed.full_read_area_version != area.version or now - feed.full_read_at > FULL_READ_INTERVAL:
+    if feed.full_read_boundary_version != area.boundary_version:
+        return None
+    if now - feed.full_read_at > FULL_READ_INTERVAL:
         return None
     return feed.polled_until - WINDOW_OVERLAP
 
@@ -102,7 +104,11 @@ async def read_feed(resources: Resources, feed: Feed) -> dict[str, Any]:
     if incremental_start:
         return {"polled_until": end}
     await remove_obsolete_skipped_rows(resources, feed, seen_keys)
-    return {"polled_until": end, "full_read_at": end, "full_read_area_version": area.version}
+    return {
+        "polled_until": end,
+        "full_read_at": end,
+        "full_read_boundary_version": area.boundary_version,
+    }
 
 
 async def renew_lease(resources: Resources, feed: Feed) -> None:

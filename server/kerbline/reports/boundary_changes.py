@@ -108,6 +108,7 @@ async def update_area(context: AreaContext, request: AreaUpdateRequest) -> None:
     if boundary:
         await apply_coverage_change(write, await compute_coverage_change(write, boundary))
         set_boundary(area, boundary)
+        area.boundary_version += 1
     area.name = request.name
     area.timezone = request.timezone
     if request.notice_period_days is not None:

@@ -96,6 +96,14 @@ async def test_import_replaces_the_previous_addresses(admin, agent):
     assert read_json(await admin.get("/area"))["addressCount"] == 1
 
 
+async def test_import_gives_other_phones_a_new_area_version(admin, agent):
+    previous_version = read_json(await agent.get("/reports"))["areaVersion"]
+
+    await put_file(admin, MILL_LANE_FILE)
+
+    assert read_json(await agent.get("/reports"))["areaVersion"] == previous_version + 1
+
+
 @pytest.mark.parametrize(
     ("content", "expected_code"),
     [

@@ -123,6 +123,16 @@ async def test_boundary_change_ingests_rows_that_were_outside(georeport, resourc
     assert (await get_feed(admin))["skippedRows"] == []
 
 
+async def test_area_change_that_keeps_the_boundary_causes_no_full_read(georeport, resources, admin):
+    await poll_now(resources)
+    area = read_json(await admin.get("/area"))
+    read_json(await admin.put("/area", json={**area, "name": "Westmere"}))
+
+    await poll_now(resources)
+
+    assert get_window_span(georeport.requests[-1]) < timedelta(days=2)
+
+
 @pytest.mark.parametrize(
     ("result", "expected_code"),
     [

@@ -13,3 +13,6 @@ def upgrade() -> None:
     op.add_column(
         "areas", sa.Column("address_count", sa.Integer(), server_default="0", nullable=False)
     )
+    op.add_column(
+        "areas", sa.Column("boundary_version", sa.Integer(), server_default="1", nullable=False)
+    )

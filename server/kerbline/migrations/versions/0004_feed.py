@@ -28,7 +28,7 @@ def upgrade() -> None:
         sa.Column("poll_failure_count", sa.Integer(), nullable=False),
         sa.Column("polled_until", INSTANT),
         sa.Column("full_read_at", INSTANT),
-        sa.Column("full_read_area_version", sa.Integer()),
+        sa.Column("full_read_boundary_version", sa.Integer()),
         sa.Column("derived_change_number", sa.BigInteger(), nullable=False),
         sa.Column("last_success_at", INSTANT),
         sa.Column("last_error_at", INSTANT),
