@@ -15,6 +15,13 @@ export function findRefusedItem(items, reference) {
 	return items.find((item) => item.state === "failed" && getRecordKey(item) === key) ?? null;
 }
 
+/** Returns `{type, reportId, recordId}` for each form of the report that has unsaved changes. */
+export function listReportDrafts(storedDrafts, reportId) {
+	return storedDrafts
+		.map(({ id }) => parseRecordKey(id))
+		.filter((draft) => draft.reportId === reportId);
+}
+
 function hasStoppedItem(group) {
 	return group.items.some(isItemStopped);
 }

@@ -9,7 +9,6 @@ export function ReportGate({ reportId, title, children }) {
 		<MissingRecordScreen
 			screenTitle={title}
 			icon="eye-off-outline"
-
 			title="This report is no longer available"
 			message="It has left your area or your role's list. Anything you saved is still under Sync in Settings."
 		/>

@@ -9,7 +9,6 @@ export function OperationGate({ operationId, children }) {
 		<MissingRecordScreen
 			screenTitle="Operation"
 			icon="calendar-clear-outline"
-
 			title="This operation is no longer available"
 			message="Operations leave this phone 30 days after they end."
 		/>
