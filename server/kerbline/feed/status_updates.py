@@ -3,6 +3,7 @@
 A user's write therefore never touches the feed, and no status change can bypass it.
 """
 
+import logging
 from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
@@ -24,6 +25,8 @@ from kerbline.reports.models import Report, ReportStatus
 
 LINK_EVENT_TYPES = (EventType.CLOSED, EventType.DUPLICATE_LINKED)
 
+logger = logging.getLogger(__name__)
+
 
 def build_feed_update_filter(feed: Feed) -> ColumnElement[bool]:
     """Match the updates for the feed's current system, and none for one that it replaced."""
@@ -41,9 +44,13 @@ async def derive_all_status_updates(resources: Resources) -> None:
             .join(AreaCounter, AreaCounter.area_id == Feed.area_id)
             .where(AreaCounter.change_number > Feed.derived_change_number)
         )
-        for area_id in area_ids.all():
-            await derive_status_updates(session, area_id)
-            await session.commit()
+    for area_id in area_ids:
+        try:
+            async with resources.create_session.begin() as session:
+                await derive_status_updates(session, area_id)
+        except Exception:
+            # The next run repeats this area; the other areas must not wait for it.
+            logger.exception("Deriving the status updates of area %s failed", area_id)
 
 
 async def derive_status_updates(session: AsyncSession, area_id: UUID) -> None:
@@ -100,6 +107,8 @@ async def list_messages(
     is_link_move = and_(
         HistoryEvent.type == EventType.DUPLICATE_LINKED,
         HistoryEvent.details.has_key("duplicateOfId"),
+        # A late collection may have removed the link since the event.
+        Report.duplicate_of_id.is_not(None),
     )
     rows = await session.execute(
         select(HistoryEvent, Report.id, Report.duplicate_of_id, main_status_at_event)

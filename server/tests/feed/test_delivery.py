@@ -3,6 +3,7 @@ import asyncio
 import httpx
 import pytest
 
+from kerbline.feed import status_updates
 from kerbline.feed.jobs import deliver_status_updates
 from tests.support.feeds import (
     BASE_URL,
@@ -17,6 +18,7 @@ from tests.support.feeds import (
     put_feed,
     retry_deliveries_now,
 )
+from tests.support.reports import create_report
 from tests.support.workflow import post_close
 
 ACCEPTANCE = httpx.Response(200, json={"service_request_updates": {"update_id": 1}})
@@ -215,3 +217,23 @@ async def test_georeport_feed_queues_no_update(georeport, agent, admin, resource
     await deliver_status_updates(resources)
 
     assert await get_update_counts(admin) == {"undelivered": 0, "failed": 0}
+
+
+async def test_derivation_error_in_one_area_does_not_block_another(
+    closed_report, push_route, resources, create_area, create_client, monkeypatch
+):
+    other_area = await create_area()
+    await put_feed(await create_client("admin", other_area), "fixmystreet")
+    await create_report(await create_client("agent", other_area))
+    list_messages = status_updates.list_messages
+
+    async def raise_in_other_area(session, feed, latest_number):
+        if feed.area_id == other_area.id:
+            raise KeyError("status")
+        return await list_messages(session, feed, latest_number)
+
+    monkeypatch.setattr(status_updates, "list_messages", raise_in_other_area)
+
+    await deliver_status_updates(resources)
+
+    assert push_route.call_count == 1

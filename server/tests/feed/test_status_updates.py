@@ -11,6 +11,7 @@ from tests.support.workflow import (
     post_action,
     post_close,
     post_decision,
+    post_hold,
     post_outcome,
 )
 
@@ -110,3 +111,20 @@ async def test_duplicate_follows_its_link_to_a_new_main_report(fixmystreet, agen
     statuses = await fixmystreet.list_statuses(duplicate)
     assert statuses[-1] == "in_progress"
     assert "no_further_action" not in statuses
+
+
+async def test_late_collection_of_a_duplicate_whose_link_moved_is_delivered(
+    fixmystreet, agent, approver, operator
+):
+    duplicate = await approve_report(agent, approver, await fixmystreet.create_report())
+    operation = await create_started_operation(operator, [duplicate])
+    await post_hold(agent, duplicate)
+    await post_action(approver, duplicate, "withdraw-approval", note="Reported twice")
+    await approver.delete(f"/reports/{duplicate['id']}/hold")
+    first_main_report = await create_report(agent)
+    await close_as_duplicate(agent, duplicate, first_main_report)
+    await close_as_duplicate(agent, first_main_report, await create_report(agent))
+
+    read_json(await post_outcome(operator, operation, duplicate))
+
+    assert (await fixmystreet.list_statuses(duplicate))[-1] == "fixed"
