@@ -8,7 +8,7 @@ from dev.seed.photos.render import Viewpoint, get_viewpoints, render_photo
 from dev.seed.timeline import Timeline
 from dev.seed.vehicles import Vehicle, generate_vehicle
 from kerbline.areas.context import AreaWrite
-from kerbline.feed.ingest import PublicReport, ingest_report
+from kerbline.feed.ingest import FIXMYSTREET_SOURCE, PublicReport, ingest_reports
 from kerbline.inspections import approval, drawings, evidence, notices, schemas
 from kerbline.media.models import MediaKind, MediaPurpose
 from kerbline.media.service import add_media
@@ -53,7 +53,8 @@ class Case:
         photo = self.add_photo("other_side") if has_photo else None
 
         async def run_action(write: AreaWrite) -> None:
-            self.report = await ingest_report(write, public_report)
+            report_ids = await ingest_reports(write, [public_report], FIXMYSTREET_SOURCE)
+            self.report = await write.session.get_one(Report, report_ids[public_report.external_id])
             if photo:
                 add_media(write, self.report, await photo, MediaPurpose.CITIZEN)
 

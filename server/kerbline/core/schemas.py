@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
@@ -51,6 +51,7 @@ RequiredShortText = Annotated[
     AfterValidator(reject_nul),
 ]
 Instant = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
+CalendarDate = Annotated[date, Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Version = Annotated[int, Field(ge=0, lt=2**31)]

@@ -57,7 +57,7 @@ class Settings(DatabaseSettings):
 
     @field_validator("public_url")
     @classmethod
-    def normalise_public_url(cls, value: str) -> str:
+    def normalize_public_url(cls, value: str) -> str:
         url = HttpUrl(value)
         if url.query or url.fragment or url.username:
             raise ValueError("expected a URL without credentials, query or fragment")

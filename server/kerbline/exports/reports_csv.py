@@ -3,18 +3,17 @@ import csv
 import io
 import re
 from collections.abc import Sequence
-from datetime import date, datetime, time, timedelta
+from datetime import datetime, time, timedelta
 from enum import StrEnum
-from typing import Annotated, Any
+from typing import Any
 from zoneinfo import ZoneInfo
 
-from pydantic import Field
 from sqlalchemy import Select, SQLColumnExpression, func, select
 
 from kerbline.areas.context import AreaContext
 from kerbline.areas.service import get_area
 from kerbline.core.errors import InvalidFieldError
-from kerbline.core.schemas import MAX_YEAR, MIN_YEAR, Schema
+from kerbline.core.schemas import CalendarDate, Schema
 from kerbline.exports.labels import get_label, join_labels
 from kerbline.inspections.models import Offence, VehicleSheet
 from kerbline.reports.models import Report
@@ -56,14 +55,12 @@ COLUMNS: dict[str, SQLColumnExpression[Any]] = {
     "Destination": Report.collection,
 }
 
-ExportDate = Annotated[date, Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))]
-
 
 class DateRange(Schema):
     """Creation dates in the area's time zone, both inclusive."""
 
-    start_date: ExportDate | None = None
-    end_date: ExportDate | None = None
+    start_date: CalendarDate | None = None
+    end_date: CalendarDate | None = None
 
 
 async def export_reports(context: AreaContext, dates: DateRange) -> bytes:

@@ -17,10 +17,7 @@ def describe_file(media_type: str) -> dict[int | str, dict[str, Any]]:
 
 
 def create_file_response(content: bytes, media_type: str, file_name: str) -> Response:
-    headers = {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
     return Response(content, media_type=media_type, headers=headers)
 
 

@@ -10,7 +10,7 @@ from sqlalchemy import select
 from kerbline.areas.addresses import find_nearest_address
 from kerbline.areas.context import AreaContext, AreaWrite
 from kerbline.areas.geometry import is_covered
-from kerbline.areas.service import OutsideAreaError, load_boundary
+from kerbline.areas.service import load_boundary
 from kerbline.feed.models import FeedComment, FeedLink, FeedProtocol, PendingPhoto
 from kerbline.history.models import EventType
 from kerbline.reports.changes import record_change
@@ -60,16 +60,6 @@ async def ingest_reports(
         if item.external_id not in report_ids and is_covered(boundary, item.lat, item.lng):
             report_ids[item.external_id] = await add_public_report(write, item, source)
     return report_ids
-
-
-async def ingest_report(
-    write: AreaWrite, public_report: PublicReport, source: str = FIXMYSTREET_SOURCE
-) -> Report:
-    """Return the new or already stored report, or raise `OutsideAreaError`."""
-    report_ids = await ingest_reports(write, [public_report], source)
-    if not report_ids:
-        raise OutsideAreaError
-    return await write.session.get_one(Report, report_ids[public_report.external_id])
 
 
 async def add_public_report(write: AreaWrite, item: PublicReport, source: str) -> UUID:

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from kerbline.core.database import Base
-from kerbline.inspections.identifiers import compute_plate_key
+from kerbline.reports.identifiers import compute_plate_key
 
 
 class VehicleType(StrEnum):

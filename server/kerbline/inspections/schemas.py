@@ -15,7 +15,6 @@ from kerbline.core.schemas import (
     ShortText,
     Version,
 )
-from kerbline.inspections.identifiers import normalize_plate, normalize_vin
 from kerbline.inspections.models import (
     OffenceCondition,
     OffenceType,
@@ -24,6 +23,7 @@ from kerbline.inspections.models import (
     VehicleCondition,
     VehicleType,
 )
+from kerbline.reports.identifiers import normalize_plate, normalize_vin
 
 MAX_DRAWING_POINT_COUNT = 20_000
 
@@ -56,7 +56,7 @@ class SheetRequest(SheetFields):
 
 class SheetResponse(SheetFields):
     report_id: UUID
-    photo_ids: list[UUID] = Field(default=[])
+    photo_ids: list[UUID] = Field(default_factory=list)
     updated_by: UUID | None
     updated_at: datetime
     version: int

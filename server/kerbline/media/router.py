@@ -23,9 +23,6 @@ from kerbline.users.models import Role
 
 router = APIRouter(prefix="/media", tags=["media"])
 
-# The app keeps its own cache per user; the phone's HTTP cache is shared by all users.
-FILE_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
-
 UploaderContext = Annotated[AreaContext, Depends(require_role(Role.AGENT, Role.OPERATOR))]
 
 
@@ -68,7 +65,7 @@ async def read_media(
     path = get_path(resources.settings, media.file_id)
     if not await anyio.Path(path).is_file():
         raise NotFoundError(f"media {media_id} has no file for variant {variant}")
-    return FileResponse(path, media_type=media.content_type, headers=FILE_HEADERS)
+    return FileResponse(path, media_type=media.content_type)
 
 
 @router.delete("/{media_id}", responses=describe_errors(InvalidStatusError))

@@ -6,8 +6,7 @@ from pydantic import AfterValidator, Field, PlainSerializer
 from pydantic_core import PydanticCustomError
 
 from kerbline.core.schemas import (
-    MAX_YEAR,
-    MIN_YEAR,
+    CalendarDate,
     FreeText,
     Instant,
     RequiredShortText,
@@ -35,7 +34,6 @@ def check_unique_ids(ids: list[UUID]) -> list[UUID]:
     return ids
 
 
-OperationDate = Annotated[dt.date, Field(ge=dt.date(MIN_YEAR, 1, 1), le=dt.date(MAX_YEAR, 12, 31))]
 WindowTime = Annotated[ClockTime, AfterValidator(check_clock_time)]
 ReportIds = Annotated[
     list[UUID], Field(min_length=1, max_length=MAX_STOP_COUNT), AfterValidator(check_unique_ids)
@@ -44,7 +42,7 @@ ReportIds = Annotated[
 
 class OperationCreateRequest(Schema):
     id: UUID = Field(default_factory=uuid4)
-    date: OperationDate
+    date: CalendarDate
     window_start: WindowTime
     window_end: WindowTime
     truck_label: RequiredShortText
@@ -56,7 +54,7 @@ class OperationUpdateRequest(Schema):
     """An omitted or null field keeps its value. A cancellation ignores the other fields."""
 
     version: Version
-    date: OperationDate | None = None
+    date: CalendarDate | None = None
     window_start: WindowTime | None = None
     window_end: WindowTime | None = None
     truck_label: RequiredShortText | None = None

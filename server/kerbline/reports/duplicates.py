@@ -9,9 +9,9 @@ from kerbline.areas.context import AreaContext, AreaWrite
 from kerbline.core.errors import InvalidFieldError
 from kerbline.core.geo import compute_bounding_box, compute_distance_metres
 from kerbline.history.models import EventType
-from kerbline.inspections.identifiers import compute_plate_key
 from kerbline.inspections.models import VehicleSheet
 from kerbline.reports.changes import check_status, record_change
+from kerbline.reports.identifiers import compute_plate_key
 from kerbline.reports.models import OPEN_STATUSES, TERMINAL_STATUSES, Report
 from kerbline.reports.schemas import (
     CloseRequest,

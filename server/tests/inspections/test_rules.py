@@ -2,10 +2,10 @@ import pytest
 from pydantic import ValidationError
 
 from kerbline.inspections.approval import list_missing_fields
-from kerbline.inspections.identifiers import compute_plate_key
 from kerbline.inspections.models import Offence, VehicleSheet
 from kerbline.inspections.schemas import SheetFields
 from kerbline.media.models import Media
+from kerbline.reports.identifiers import compute_plate_key
 from kerbline.reports.models import Report
 from tests.support.rules import load_rule_cases
 

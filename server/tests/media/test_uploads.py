@@ -143,3 +143,11 @@ async def test_delete_media_returns_403_for_a_notice_photo(agent):
     photo_id = await upload_photo(agent, await create_report(agent), "notice")
 
     assert read_error(await agent.delete(f"/media/{photo_id}")) == (403, "forbidden")
+
+
+async def test_served_file_is_neither_cacheable_nor_sniffed(agent):
+    photo_id = await upload_photo(agent, await create_report(agent))
+
+    headers = (await agent.get(f"/media/{photo_id}")).headers
+
+    assert (headers["Cache-Control"], headers["X-Content-Type-Options"]) == ("no-store", "nosniff")
