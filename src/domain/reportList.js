@@ -20,6 +20,17 @@ export function filterReports(reports, filter) {
 	return reports.filter(FILTER_PREDICATES[filter] ?? (({ status }) => status === filter));
 }
 
+/** Returns `{filter, count}` for each of `filters`. One pass counts all of the statuses. */
+export function countByFilter(reports, filters) {
+	const statusCounts = new Map();
+	for (const { status } of reports) statusCounts.set(status, (statusCounts.get(status) ?? 0) + 1);
+	const countMatches = (filter) =>
+		filter in FILTER_PREDICATES
+			? filterReports(reports, filter).length
+			: (statusCounts.get(filter) ?? 0);
+	return filters.map((filter) => ({ filter, count: countMatches(filter) }));
+}
+
 /** `sort` is `{order: "newest" | "oldest"}` or `{order: "nearest", origin}`. */
 export function sortReports(reports, { order, origin }) {
 	if (order === "nearest") return sortByDistance(reports, origin);

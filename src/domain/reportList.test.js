@@ -1,4 +1,4 @@
-import { filterReports, listFilters, preserveRows, sortReports } from "./reportList";
+import { countByFilter, filterReports, listFilters, preserveRows, sortReports } from "./reportList";
 
 const OLDER = { id: "older", status: "new", createdAt: "2027-01-01T10:00:00Z", lat: 1, lng: 1 };
 const NEWER = { id: "newer", status: "new", createdAt: "2027-01-01T10:00:00.5Z", lat: 2, lng: 2 };
@@ -16,6 +16,17 @@ test("the recheck filter keeps expired notices only", () => {
 	const running = { ...OLDER, notice: { expiresAt: "2999-01-01T00:00:00Z" } };
 
 	expect(filterReports([expired, running, NEWER], "recheck")).toEqual([expired]);
+});
+
+test("countByFilter counts the reports that each filter would show", () => {
+	const held = { ...OLDER, hold: { reason: "Police enquiry" } };
+
+	expect(countByFilter([held, NEWER], ["all", "new", "approved", "hold"])).toEqual([
+		{ filter: "all", count: 2 },
+		{ filter: "new", count: 2 },
+		{ filter: "approved", count: 0 },
+		{ filter: "hold", count: 1 },
+	]);
 });
 
 test.each([

@@ -1,13 +1,20 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 
-import { useReports } from "./useReports";
+import { useWorkspace } from "../../context/SessionContext";
 
 /** As `useReports`, but constant while the screen is covered, so a save elsewhere does no work here. */
 export function useFocusedReports() {
-	const reports = useReports();
-	const isFocused = useIsFocused();
-	const [focusedReports, setFocusedReports] = useState(reports);
-	if (isFocused && focusedReports !== reports) setFocusedReports(reports);
-	return isFocused ? reports : focusedReports;
+	const { reportViews } = useWorkspace();
+	const [reports, setReports] = useState(reportViews.listReports);
+
+	useFocusEffect(
+		useCallback(() => {
+			const updateReports = () => setReports(reportViews.listReports());
+			updateReports();
+			return reportViews.subscribe(updateReports);
+		}, [reportViews]),
+	);
+
+	return reports;
 }

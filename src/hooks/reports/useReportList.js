@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import { useSession } from "../../context/SessionContext";
-import { filterReports, listFilters, sortReports } from "../../domain/reportList";
+import { countByFilter, filterReports, listFilters, sortReports } from "../../domain/reportList";
 import { searchReports } from "../../domain/search";
 import { useArea } from "../useArea";
 import { useFocusedReports } from "./useFocusedReports";
@@ -18,11 +18,7 @@ export function useReportList({ query, filter, sort }) {
 	const sortedReports = useMemo(() => sortReports(reports, sort), [reports, sort]);
 	const searchResults = useMemo(() => searchReports(sortedReports, query), [sortedReports, query]);
 	const filterCounts = useMemo(
-		() =>
-			listFilters(user.role, hasNoticePeriod).map((name) => ({
-				filter: name,
-				count: filterReports(searchResults, name).length,
-			})),
+		() => countByFilter(searchResults, listFilters(user.role, hasNoticePeriod)),
 		[searchResults, user.role, hasNoticePeriod],
 	);
 	const matches = useMemo(() => filterReports(searchResults, filter), [searchResults, filter]);

@@ -28,10 +28,10 @@ export function ReportsScreen({ navigation }) {
 		[navigation],
 	);
 
-	function clearCriteria() {
+	const clearCriteria = useCallback(() => {
 		setTypedQuery("");
 		setFilter("all");
-	}
+	}, []);
 
 	const header = (
 		<ReportsHeader

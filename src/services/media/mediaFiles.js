@@ -61,10 +61,14 @@ export function createMediaFiles({ files, api, userId, signal }) {
 		}
 	}
 
+	function findLocalPath(media, variant) {
+		const candidates = [getCachePath(media, variant), getCachePath(media, "full")];
+		return candidates.find((candidate) => cachedPaths.has(candidate)) ?? media.localPath;
+	}
+
 	/** Returns the URI of a file on the phone that can serve as `variant`, or null. */
 	function findLocalUri(media, variant) {
-		const candidates = [getCachePath(media, variant), getCachePath(media, "full")];
-		const path = candidates.find((candidate) => cachedPaths.has(candidate)) ?? media.localPath;
+		const path = findLocalPath(media, variant);
 		return path ? files.getUri(path) : null;
 	}
 
@@ -78,6 +82,7 @@ export function createMediaFiles({ files, api, userId, signal }) {
 
 	return {
 		findLocalUri,
+		hasLocalFile: (media, variant) => Boolean(findLocalPath(media, variant)),
 		deleteUnusedFiles,
 		getUri: files.getUri,
 		/** A path for a downloaded document, which is erased with the cache. */

@@ -54,7 +54,7 @@ export function createPrefetcher({ api, store, mediaFiles, location, signal }) {
 
 	function listDownloadTasks(mediaList, variant) {
 		return mediaList
-			.filter((media) => !mediaFiles.findLocalUri(media, variant))
+			.filter((media) => !mediaFiles.hasLocalFile(media, variant))
 			.map((media) => ({ id: media.id, run: () => mediaFiles.fetchUri(media, variant) }));
 	}
 

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { ChoiceChips } from "../../../components/forms/ChoiceChips";
@@ -36,7 +37,7 @@ function IdentifierField(props) {
 }
 
 /** `missingMessages` has, by field name, the message for each field that submission still needs. */
-export function SheetFields({ form, missingMessages }) {
+export const SheetFields = memo(function SheetFields({ form, missingMessages }) {
 	const { control } = form;
 	return (
 		<>
@@ -103,7 +104,7 @@ export function SheetFields({ form, missingMessages }) {
 			</Card>
 		</>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	identifier: { fontFamily: fonts.bold, letterSpacing: 1.2 },

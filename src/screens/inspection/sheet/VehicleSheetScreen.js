@@ -19,6 +19,7 @@ const MISSING_MESSAGES = {
 	model: "Enter the model to submit",
 	condition: "Choose the condition to submit",
 };
+const NO_MESSAGES = {};
 
 function createSheetValues(sheet) {
 	return pickFields(sheet ?? EMPTY_SHEET, EDITABLE_FIELDS.sheet);
@@ -37,7 +38,7 @@ function VehicleSheetForm({ report, highlightsMissing, ...screenProps }) {
 	);
 	const { form } = editor;
 	const values = useWatch({ control: form.control, disabled: !highlightsMissing });
-	const missingMessages = highlightsMissing ? getMissingMessages(report, values) : {};
+	const missingMessages = highlightsMissing ? getMissingMessages(report, values) : NO_MESSAGES;
 	const isLaidOutRef = useRef(false);
 
 	function focusFirstMissingField() {

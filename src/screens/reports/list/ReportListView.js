@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useEffect, useMemo, useRef } from "react";
+import { memo, useCallback, useEffect, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../../components/Button";
@@ -28,7 +28,7 @@ function appendArchive(rows, archivedReports) {
 	return [...rows, ARCHIVE_HEADING, ...archivedReports.filter(({ id }) => !rowIds.has(id))];
 }
 
-export function ReportListView({
+export const ReportListView = memo(function ReportListView({
 	reports,
 	matches,
 	criteria,
@@ -103,7 +103,7 @@ export function ReportListView({
 			)}
 		</>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	content: {

@@ -1,6 +1,5 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { Chip } from "../../../components/Chip";
 import { SearchField } from "../../../components/forms/SearchField";
 import { Row } from "../../../components/layout/Row";
 import { TabHeader } from "../../../components/layout/TabHeader";
@@ -8,8 +7,8 @@ import { ListMapSwitch } from "../../../components/maps/ListMapSwitch";
 import { useSyncStatus } from "../../../hooks/sync/useSyncStatus";
 import { useArea } from "../../../hooks/useArea";
 import { joinParts } from "../../../messages/format";
-import { FILTER_OPTIONS } from "../../../messages/reports";
 import { spacing } from "../../../theme/metrics";
+import { FilterChips } from "./FilterChips";
 
 function describeConnection({ isOnline, isLive, error }) {
 	if (!isOnline) return { label: "Offline", tone: "warning" };
@@ -30,8 +29,6 @@ export function ReportsHeader({
 	const area = useArea();
 	const syncStatus = useSyncStatus();
 	const connection = describeConnection(syncStatus);
-	const formatChipLabel = (name, count) =>
-		FILTER_OPTIONS[name].label + (syncStatus.hasSynced ? ` ${count}` : "");
 
 	return (
 		<TabHeader
@@ -49,23 +46,12 @@ export function ReportsHeader({
 				/>
 				{sortButton}
 			</Row>
-			<ScrollView
-				horizontal
-				role="radiogroup"
-				aria-label="Filter"
-				showsHorizontalScrollIndicator={false}
-				keyboardShouldPersistTaps="handled"
-				contentContainerStyle={styles.chips}
-			>
-				{filterCounts.map(({ filter: name, count }) => (
-					<Chip
-						key={name}
-						label={formatChipLabel(name, count)}
-						isSelected={name === filter}
-						onPress={() => onFilterChange(name)}
-					/>
-				))}
-			</ScrollView>
+			<FilterChips
+				filterCounts={filterCounts}
+				showsCounts={syncStatus.hasSynced}
+				value={filter}
+				onChange={onFilterChange}
+			/>
 		</TabHeader>
 	);
 }
@@ -74,5 +60,4 @@ const styles = StyleSheet.create({
 	searchRow: { paddingHorizontal: spacing.lg },
 	searchRowWithButton: { paddingRight: spacing.sm },
 	search: { flex: 1 },
-	chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm - 2 },
 });
