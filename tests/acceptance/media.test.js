@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { openSheet, startInspection } from "../support/inspection";
 import { pressButton, pressLabel } from "../support/renderApp";
+import { nodeHost } from "../support/testDevice";
 
 const INSPECTION_PHOTO = { kind: "photo", purpose: "inspection" };
 
@@ -25,6 +26,17 @@ test("several camera shots in a row are uploaded without saving the sheet", asyn
 	await pressButton("Take photo");
 
 	await waitForReport({ sheet: null, media: [INSPECTION_PHOTO, INSPECTION_PHOTO] });
+});
+
+test("a photo is resized to 1600 px before it is uploaded", async () => {
+	const resizePhoto = jest.spyOn(nodeHost.images, "resizePhoto");
+	const { waitForReport } = await startInspection();
+	await openSheet();
+
+	await pressLabel("Gallery");
+
+	await waitForReport({ media: [INSPECTION_PHOTO] });
+	expect(resizePhoto).toHaveBeenCalledWith(expect.any(String), 1600);
 });
 
 test("the torch button turns the torch on", async () => {

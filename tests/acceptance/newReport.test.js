@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { fillField, pressButton, renderSignedInApp } from "../support/renderApp";
 import { renderReportDetail, selectMenuAction } from "../support/reportScreens";
@@ -57,6 +57,16 @@ test("check 11: a report outside the area is refused, and the input is kept", as
 	expect(await screen.findByText("Outside your intervention area")).toBeVisible();
 	expect(screen.getByLabelText("Address (optional)")).toHaveDisplayValue("Far Lane");
 	expect(await listReports()).toEqual([]);
+});
+
+test("creating a report is disabled offline", async () => {
+	const device = await renderSignedInApp(area.agent);
+	await pressButton("New report");
+	await screen.findByLabelText("Vehicle position");
+
+	await device.setConnected(false);
+
+	await waitFor(() => expect(screen.getByLabelText("Create report")).toBeDisabled());
 });
 
 test("an open report near the pin is shown before creating another", async () => {

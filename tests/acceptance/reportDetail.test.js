@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+import { formatCoordinates } from "../../src/messages/format";
 import { fillField, pressButton, pressLabel, restartApp } from "../support/renderApp";
 import { renderReportDetail, selectMenuAction, waitForReport } from "../support/reportScreens";
 import { createTestArea } from "../support/testArea";
@@ -27,6 +28,20 @@ test("check 6: Submit makes a complete report submitted, and History shows it", 
 	await pressButton("Full history");
 	await screen.findByText("History");
 	expect(await screen.findByText("An agent submitted the report for approval")).toBeVisible();
+});
+
+test("the detail shows the coordinates, mini-map and resident's description", async () => {
+	const description = "Flat tyres since May";
+	const publicPath = `/dev/public/areas/${area.id}`;
+	await area.anonymous.post(`${publicPath}/connect`, {});
+	await area.anonymous.post(`${publicPath}/reports`, { ...area.center, description });
+	const [report] = (await area.agent.get("/reports")).reports;
+
+	await renderReportDetail(area.agent, report);
+
+	expect(await screen.findByText(description)).toBeVisible();
+	expect(screen.getByLabelText(`Map of ${report.address}`)).toBeOnTheScreen();
+	expect(await screen.findByText(`${formatCoordinates(report)} · 0 m away`)).toBeVisible();
 });
 
 test("Submit opens the offence form when only an offence is missing", async () => {

@@ -1,7 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 
 import { ReportSummary } from "../../src/components/reports/ReportSummary";
+import { lightPalette } from "../../src/theme/colors";
 import {
 	fillField,
 	pressButton,
@@ -31,6 +33,10 @@ function listShownAddresses() {
 	return screen.UNSAFE_getByType(FlashList).props.data.map(({ address }) => address);
 }
 
+function getBackgroundColor(element) {
+	return StyleSheet.flatten(element.props.style)?.backgroundColor;
+}
+
 function createDistantReport(fields) {
 	return area.createReport({ address: "3 Tanners Row", lat: area.center.lat + 0.005, ...fields });
 }
@@ -44,6 +50,16 @@ test("check 2: a report pushed by the public feed appears within 10 s as New", a
 
 	expect(await screen.findByText("Reported by a resident", {}, { timeout: 10000 })).toBeVisible();
 	expect(screen.getByText("New")).toBeVisible();
+});
+
+test("a row shows an unknown plate, the address, status, age and sync badge", async () => {
+	await area.createReport();
+
+	await renderSignedInApp(area.agent);
+
+	for (const text of ["unknown", "14 Foundry Lane", "New", /^Today/, "Synced"]) {
+		expect(await screen.findByText(text)).toBeVisible();
+	}
 });
 
 test("the header changes from Live to Offline with the connection", async () => {
@@ -118,6 +134,18 @@ describe("with an inspected report and a newer, more distant one", () => {
 
 		await screen.findByText("On hold");
 		expect(ReportSummary.mock.calls.map(([{ report }]) => report.id)).toEqual([distantReport.id]);
+	});
+
+	test.each([
+		["new", "3 Tanners Row, New"],
+		["inspected", "14 Foundry Lane, Inspected"],
+	])("the pin of a report with status %s has that status's colour", async (status, label) => {
+		await pressLabel("Map");
+
+		const pin = await screen.findByLabelText(label);
+
+		const colors = pin.findAll(({ type }) => type === "View").map(getBackgroundColor);
+		expect(colors).toContain(lightPalette.pins[status]);
 	});
 
 	test("a map pin opens its report's sheet without a connection", async () => {
