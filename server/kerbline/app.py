@@ -35,6 +35,9 @@ from kerbline.sync.events import run_change_listener
 from kerbline.sync.router import router as sync_router
 from kerbline.users.router import router as users_router
 
+# A page of reports allocates about this many objects; the default of 700 rescans them repeatedly.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 ROUTERS: list[APIRouter] = [
     health_router,
     users_router,
@@ -103,6 +106,7 @@ def create_production_app() -> FastAPI:
     app = create_app(settings, SmtpMailer(settings), httpx.AsyncClient())
     # Parsing a large JSON body triggers full collections, which can now skip the loaded modules.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
 
 

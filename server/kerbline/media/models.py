@@ -36,7 +36,3 @@ class Media(Base):
     sha256: Mapped[str]
     uploaded_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]
-
-    @property
-    def remote_url(self) -> str:
-        return f"/media/{self.id}"

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from kerbline.core.schemas import ReportVersionMixin, Schema
 from kerbline.media.models import MediaKind, MediaPurpose
@@ -13,8 +13,12 @@ class MediaResponse(Schema):
     report_id: UUID
     kind: MediaKind
     purpose: MediaPurpose
-    remote_url: str = Field(description="Relative to the API's base URL.")
     created_at: datetime
+
+    @computed_field(description="Relative to the API's base URL.")  # type: ignore[prop-decorator]
+    @property
+    def remote_url(self) -> str:
+        return f"/media/{self.id}"
 
 
 class SavedMediaResponse(MediaResponse, ReportVersionMixin):

@@ -10,9 +10,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 from kerbline.areas.context import AreaContext
 from kerbline.core.database import Base
 from kerbline.core.schemas import Instant, Schema, ShortText
+from kerbline.reports.documents import REPORT_DOCUMENT, serialize_document
 from kerbline.reports.models import Report, ReportStatus
 from kerbline.reports.schemas import ReportResponse
-from kerbline.reports.visibility import build_visibility_filter, serialize_report
+from kerbline.reports.visibility import build_visibility_filter
 
 PAGE_SIZE = 50
 MAX_OFFSET = 1_000_000
@@ -90,10 +91,12 @@ async def search_archive(context: AreaContext, query: ArchiveQuery) -> ArchiveRe
         created_at = SearchDocument.created_at
     page = matches.order_by(created_at.desc(), Report.id).offset(query.offset).limit(PAGE_SIZE + 1)
     result = await context.session.scalars(
-        select(Report).where(Report.id.in_(page)).order_by(Report.created_at.desc(), Report.id)
+        select(REPORT_DOCUMENT)
+        .where(Report.id.in_(page))
+        .order_by(Report.created_at.desc(), Report.id)
     )
-    reports = result.all()
+    documents = result.all()
     return ArchiveResponse(
-        reports=[serialize_report(context, report) for report in reports[:PAGE_SIZE]],
-        has_more=len(reports) > PAGE_SIZE,
+        reports=[serialize_document(context, document) for document in documents[:PAGE_SIZE]],
+        has_more=len(documents) > PAGE_SIZE,
     )

@@ -52,7 +52,10 @@ class Report(Base):
     __table_args__ = (
         UniqueConstraint("area_id", "reference_number"),
         UniqueConstraint("area_id", "external_id"),
-        Index(None, "area_id", "change_number", "id"),
+        # With the included columns, a first sync skips old reports without reading the table.
+        Index(
+            None, "area_id", "change_number", "id", postgresql_include=["is_in_area", "ended_at"]
+        ),
         Index(None, "area_id", "lat", "lng"),
     )
 

@@ -68,7 +68,7 @@ class ReportResponse(Schema):
     lng: float
     address: str
     citizen_description: str | None
-    citizen_photo_urls: list[str] = Field(default=[])
+    citizen_photo_urls: list[str] = Field(default_factory=list)
     status: ReportStatus
     duplicate_of_id: UUID | None
     submitted_by: UUID | None

@@ -4,11 +4,12 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy.orm import joinedload
 
 from kerbline.areas.context import ActorRole, AreaContext
 from kerbline.core.errors import NotFoundError
 from kerbline.inspections.schemas import SheetResponse
-from kerbline.media.models import MediaPurpose
+from kerbline.media.models import MediaKind, MediaPurpose
 from kerbline.operations.models import Operation, OperationStop
 from kerbline.reports.models import OPERATOR_STATUSES, Report
 from kerbline.reports.schemas import ReportResponse
@@ -28,9 +29,13 @@ def build_visibility_filter(context: AreaContext) -> ColumnElement[bool]:
 
 
 async def get_report(context: AreaContext, report_id: UUID) -> Report:
-    report = await context.session.scalar(
-        select(Report).where(Report.id == report_id, build_visibility_filter(context))
+    # A report has one or two offences, so a join costs less than a separate query.
+    result = await context.session.scalars(
+        select(Report)
+        .where(Report.id == report_id, build_visibility_filter(context))
+        .options(joinedload(Report.offences))
     )
+    report = result.unique().one_or_none()
     if report is None:
         raise NotFoundError(f"report {report_id} is not visible to the caller")
     return report
@@ -63,16 +68,23 @@ def serialize_sheet(report: Report) -> SheetResponse | None:
 
 
 def serialize_report(context: AreaContext, report: Report) -> ReportResponse:
-    """Build every response that holds a report. Operators never receive citizen content."""
-    response = ReportResponse.model_validate(report)
+    return complete_response(context, ReportResponse.model_validate(report))
+
+
+def complete_response(context: AreaContext, response: ReportResponse) -> ReportResponse:
+    """Finish every response that holds a report. Operators never receive citizen content."""
+    photos = [item for item in response.media if item.kind == MediaKind.PHOTO]
     if response.sheet:
-        response.sheet.photo_ids = list_sheet_photo_ids(report)
+        response.sheet.photo_ids = [
+            photo.id for photo in photos if photo.purpose == MediaPurpose.INSPECTION
+        ]
     if context.actor_role == ActorRole.OPERATOR:
         response.citizen_description = None
         # The external id leads to the public page, which can show the citizen's name.
         response.external_id = None
         response.media = [item for item in response.media if item.purpose != MediaPurpose.CITIZEN]
     else:
-        citizen_photos = report.list_photos(MediaPurpose.CITIZEN)
-        response.citizen_photo_urls = [photo.remote_url for photo in citizen_photos]
+        response.citizen_photo_urls = [
+            photo.remote_url for photo in photos if photo.purpose == MediaPurpose.CITIZEN
+        ]
     return response

@@ -1,33 +1,39 @@
 from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID
 
-from sqlalchemy import and_, literal, or_, select, tuple_
+from sqlalchemy import and_, case, literal, or_, select, tuple_
 
 from kerbline.areas.context import ActorRole, AreaContext
 from kerbline.areas.models import Area, AreaCounter
 from kerbline.operations.models import Operation
 from kerbline.operations.schemas import OperationResponse
+from kerbline.reports.documents import REPORT_DOCUMENT, serialize_document
 from kerbline.reports.models import Report
-from kerbline.reports.visibility import (
-    build_retention_filter,
-    build_visibility_filter,
-    serialize_report,
-)
+from kerbline.reports.visibility import build_retention_filter, build_visibility_filter
 from kerbline.sync.cursor import MAX_UUID, Cursor, CursorExpiredError, decode_cursor, encode_cursor
 from kerbline.sync.schemas import DeltaResponse
 
 PAGE_SIZE = 500
 
 
+class ChangedReport(NamedTuple):
+    id: UUID
+    change_number: int
+    # None when the phone should remove the report.
+    document: str | None
+
+
 async def list_changed_reports(
     context: AreaContext, cursor: Cursor, latest_number: int
-) -> list[tuple[Report, bool]]:
-    """Return one page of reports after `cursor`, each with whether the phone should keep it."""
+) -> list[ChangedReport]:
+    """Return one page of reports after `cursor`."""
     is_kept = and_(build_visibility_filter(context), build_retention_filter(Report))
     may_be_cached = Report.change_number > cursor.first_sync_number
     if context.actor_role == ActorRole.OPERATOR:
         may_be_cached = and_(may_be_cached, Report.approved_at.is_not(None))
-    rows = await context.session.execute(
-        select(Report, is_kept)
+    page = (
+        select(Report.id)
         .where(
             Report.area_id == context.area_id,
             tuple_(Report.change_number, Report.id)
@@ -38,7 +44,12 @@ async def list_changed_reports(
         .order_by(Report.change_number, Report.id)
         .limit(PAGE_SIZE)
     )
-    return [(report, should_keep) for report, should_keep in rows]
+    rows = await context.session.execute(
+        select(Report.id, Report.change_number, case((is_kept, REPORT_DOCUMENT)))
+        .where(Report.id.in_(page))
+        .order_by(Report.change_number, Report.id)
+    )
+    return [ChangedReport(*row) for row in rows]
 
 
 async def list_changed_operations(context: AreaContext, cursor: Cursor) -> Sequence[Operation]:
@@ -86,15 +97,14 @@ async def read_delta(context: AreaContext, since: str | None) -> DeltaResponse:
     operations = [] if is_current or has_more else await list_changed_operations(context, cursor)
 
     if has_more:
-        last_report, _ = rows[-1]
-        cursor.change_number, cursor.report_id = last_report.change_number, last_report.id
+        cursor.change_number, cursor.report_id = rows[-1].change_number, rows[-1].id
     else:
         cursor.change_number, cursor.report_id = latest_number, MAX_UUID
         cursor.operation_change_number = latest_number
 
     return DeltaResponse(
-        reports=[serialize_report(context, report) for report, is_kept in rows if is_kept],
-        removed_ids=[report.id for report, is_kept in rows if not is_kept],
+        reports=[serialize_document(context, row.document) for row in rows if row.document],
+        removed_ids=[row.id for row in rows if not row.document],
         operations=[OperationResponse.model_validate(operation) for operation in operations],
         area_version=area_version,
         cursor=encode_cursor(cursor),

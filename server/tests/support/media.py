@@ -49,4 +49,4 @@ async def add_citizen_content(resources, area, report, description):
         row = await session.get_one(Report, report["id"])
         row.citizen_description = description
         row.external_id = f"external-{report['id']}"
-        return add_media(write, row, stored_file, MediaPurpose.CITIZEN).remote_url
+        return f"/media/{add_media(write, row, stored_file, MediaPurpose.CITIZEN).id}"

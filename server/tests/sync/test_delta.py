@@ -11,15 +11,20 @@ from kerbline.areas.models import AreaCounter
 from kerbline.reports.changes import stamp_report
 from kerbline.reports.models import Report
 from kerbline.sync import delta
-from tests.support.reports import create_report, put_sheet, read_json
+from tests.support.media import add_citizen_content
+from tests.support.reports import create_report, post_offence, put_sheet, read_json
 from tests.support.workflow import (
     create_approved_report,
+    create_inspected_report,
     create_submitted_report,
     post_action,
     post_close,
+    post_decision,
     post_hold,
     post_operation,
+    put_drawing,
     read_error,
+    upload_drawing_image,
 )
 
 
@@ -201,3 +206,20 @@ async def test_delta_reader_misses_no_change_of_concurrent_writers(agent):
     pages += await read_pages(agent, pages[-1]["cursor"])
 
     assert get_versions(pages) == dict(ChainMap(*await writers))
+
+
+@pytest.mark.parametrize("role", ["agent", "operator"])
+async def test_delta_returns_the_same_record_as_a_single_read(
+    role, resources, area, agent, approver, operator
+):
+    report = await create_inspected_report(agent)
+    read_json(await post_offence(agent, report))
+    read_json(await put_drawing(agent, report, await upload_drawing_image(agent, report)))
+    await add_citizen_content(resources, area, report, "Flat tyres")
+    report = read_json(await post_action(agent, report, "submit"))
+    read_json(await post_decision(approver, report))
+    client = {"agent": agent, "operator": operator}[role]
+
+    page = await read_delta(client)
+
+    assert page["reports"] == [read_json(await client.get(f"/reports/{report['id']}"))]

@@ -209,6 +209,7 @@ def upgrade() -> None:
         "reports",
         ["area_id", "change_number", "id"],
         unique=False,
+        postgresql_include=["is_in_area", "ended_at"],
     )
     op.create_index(
         op.f("reports_duplicate_of_id_idx"), "reports", ["duplicate_of_id"], unique=False
