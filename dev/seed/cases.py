@@ -158,7 +158,7 @@ class Case:
             request = schemas.DecisionRequest.model_validate(
                 {"decision": decision, "note": note, "version": self.report.version}
             )
-            approval.decide_report(write, self.report, request)
+            await approval.decide_report(write, self.report, request)
 
         self.timeline.add_step(days_ago, "approver", run_action)
         return self

@@ -13,6 +13,7 @@ const ERROR_MESSAGES = {
 	incomplete_report: "The report is missing details that submission needs.",
 	outside_area: "Outside your intervention area",
 	report_held: "This vehicle is on hold. An approver must release it first.",
+	plate_held: "Another report with the same plate is on hold. An approver must release it first.",
 	notice_running: "The notice period is still running.",
 	payload_too_large: "The file is too large.",
 	rate_limit_exceeded: "Too many attempts. Wait a few minutes and try again.",

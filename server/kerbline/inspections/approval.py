@@ -16,6 +16,7 @@ from kerbline.history.models import EventType
 from kerbline.inspections.schemas import DecisionRequest
 from kerbline.media.models import MediaPurpose
 from kerbline.reports.changes import change_status, check_not_held, check_status
+from kerbline.reports.duplicates import check_plates_not_held
 from kerbline.reports.models import EDITABLE_STATUSES, Report, ReportStatus
 from kerbline.reports.values import Approval
 from kerbline.reports.visibility import serialize_report
@@ -69,8 +70,9 @@ def store_decision(
     )
 
 
-def approve_report(write: AreaWrite, report: Report, request: DecisionRequest) -> None:
+async def approve_report(write: AreaWrite, report: Report, request: DecisionRequest) -> None:
     check_not_held(report)
+    await check_plates_not_held(write, [report])
     details: dict[str, object] = {"note": request.note}
     if report.notice and report.notice.expires_at > write.now:
         if not request.confirm_running_notice:
@@ -83,7 +85,7 @@ def approve_report(write: AreaWrite, report: Report, request: DecisionRequest) -
     report.approved_at = write.now
 
 
-def decide_report(write: AreaWrite, report: Report, request: DecisionRequest) -> None:
+async def decide_report(write: AreaWrite, report: Report, request: DecisionRequest) -> None:
     check_status(report, (ReportStatus.SUBMITTED,))
     if report.submitted_by == write.actor_id:
         raise ForbiddenError(f"user {write.actor_id} submitted report {report.id}")
@@ -91,7 +93,7 @@ def decide_report(write: AreaWrite, report: Report, request: DecisionRequest) ->
         raise VersionConflictError(request.version, serialize_report(write, report))
 
     if request.decision == "approved":
-        approve_report(write, report, request)
+        await approve_report(write, report, request)
     elif request.note:
         change_status(write, report, EventType.REJECTED, details={"note": request.note})
     else:

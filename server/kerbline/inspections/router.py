@@ -30,6 +30,7 @@ from kerbline.inspections.schemas import (
     WithdrawalRequest,
 )
 from kerbline.reports.changes import ReportHeldError
+from kerbline.reports.duplicates import PlateHeldError
 from kerbline.reports.schemas import ReportResponse
 from kerbline.reports.visibility import get_report, serialize_report, serialize_sheet
 
@@ -125,7 +126,11 @@ async def submit_report(
 @router.post(
     "/decision",
     responses=describe_errors(
-        VersionConflictError, InvalidStatusError, ReportHeldError, approval.NoticeRunningError
+        VersionConflictError,
+        InvalidStatusError,
+        ReportHeldError,
+        PlateHeldError,
+        approval.NoticeRunningError,
     ),
 )
 async def decide_report(
@@ -133,7 +138,7 @@ async def decide_report(
 ) -> ReportResponse:
     report = await get_report(write, report_id)
     if await idempotency.claim_key():
-        approval.decide_report(write, report, body)
+        await approval.decide_report(write, report, body)
     return serialize_report(write, report)
 
 

@@ -5,6 +5,7 @@ from kerbline.history.models import EventType
 from kerbline.operations import stops
 from kerbline.operations.models import StopState
 from kerbline.reports.changes import check_not_held, check_status, record_change
+from kerbline.reports.duplicates import list_open_reports_with_same_plate
 from kerbline.reports.models import OPEN_STATUSES, Report
 from kerbline.reports.schemas import HoldRequest
 from kerbline.reports.service import check_reason_note
@@ -12,9 +13,17 @@ from kerbline.reports.values import Hold
 
 
 async def place_hold(write: AreaWrite, report: Report, request: HoldRequest) -> None:
+    """Hold `report` and the vehicle's other open reports, through which it could be towed too."""
     check_status(report, OPEN_STATUSES)
     check_not_held(report)
     check_reason_note(request.reason_code, request.note)
+    await apply_hold(write, report, request)
+    for other_report in await list_open_reports_with_same_plate(write, [report]):
+        if other_report.hold is None:
+            await apply_hold(write, other_report, request)
+
+
+async def apply_hold(write: AreaWrite, report: Report, request: HoldRequest) -> None:
     report.hold = Hold(reason_code=request.reason_code, note=request.note, at=write.now)
     record_change(write, report, EventType.HOLD_PLACED, details=request.model_dump())
     if operation := await stops.find_scheduling_operation(write, report):

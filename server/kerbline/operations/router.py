@@ -25,6 +25,7 @@ from kerbline.operations.schemas import (
     OutcomeRequest,
 )
 from kerbline.reports.changes import ReportHeldError
+from kerbline.reports.duplicates import PlateHeldError
 from kerbline.reports.models import OPERATOR_STATUSES
 from kerbline.reports.schemas import HoldRequest, ReportResponse
 from kerbline.reports.visibility import get_report, get_stop_report, serialize_report
@@ -32,7 +33,9 @@ from kerbline.users.models import Role
 
 router = APIRouter(tags=["operations"])
 
-PLANNING_ERRORS = describe_errors(VersionConflictError, InvalidStatusError, ReportHeldError)
+PLANNING_ERRORS = describe_errors(
+    VersionConflictError, InvalidStatusError, ReportHeldError, PlateHeldError
+)
 
 OperatorContext = Annotated[AreaContext, Depends(require_role(Role.OPERATOR))]
 HoldWrite = Annotated[AreaWrite, Depends(require_write(Role.AGENT, Role.APPROVER))]

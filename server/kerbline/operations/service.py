@@ -19,6 +19,7 @@ from kerbline.operations.schemas import (
     OperationResponse,
     OperationUpdateRequest,
 )
+from kerbline.reports.duplicates import check_plates_not_held
 from kerbline.reports.models import Report
 from kerbline.reports.visibility import build_retention_filter, build_visibility_filter
 
@@ -76,7 +77,9 @@ async def replace_stops(write: AreaWrite, operation: Operation, report_ids: list
             "reportIds", "has_outcome", "reportIds omits a stop that has an outcome"
         )
 
-    for report in await get_reports(write, added_ids + removed_ids):
+    reports = await get_reports(write, added_ids + removed_ids)
+    await check_plates_not_held(write, [report for report in reports if report.id in added_ids])
+    for report in reports:
         if report.id in added_ids:
             stops.schedule_report(write, operation, report)
         else:

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select
 
 from kerbline.areas.context import AreaContext, AreaWrite
-from kerbline.core.errors import InvalidFieldError
+from kerbline.core.errors import ApiError, InvalidFieldError
 from kerbline.core.geo import compute_bounding_box, compute_distance_metres
 from kerbline.history.models import EventType
 from kerbline.inspections.models import VehicleSheet
@@ -24,6 +24,11 @@ from kerbline.reports.values import CloseReason
 from kerbline.reports.visibility import build_visibility_filter, get_report, serialize_report
 
 NEARBY_RADIUS_METRES = 50
+
+
+class PlateHeldError(ApiError):
+    status_code = 409
+    code = "plate_held"
 
 
 async def list_nearby_reports(
@@ -59,6 +64,31 @@ async def list_reports_with_plate(
         .order_by(Report.created_at.desc())
     )
     return list(reports)
+
+
+async def list_open_reports_with_same_plate(
+    context: AreaContext, reports: Iterable[Report]
+) -> list[Report]:
+    """Return the area's open reports with a plate of `reports`, whatever the caller may see."""
+    plate_keys = {report.sheet.plate_key for report in reports if report.sheet} - {None}
+    matches = await context.session.scalars(
+        select(Report)
+        .join(VehicleSheet)
+        .where(
+            Report.area_id == context.area_id,
+            Report.is_in_area,
+            Report.status.in_(OPEN_STATUSES),
+            VehicleSheet.plate_key.in_(plate_keys),
+        )
+    )
+    return list(matches)
+
+
+async def check_plates_not_held(context: AreaContext, reports: list[Report]) -> None:
+    """A hold protects the vehicle, so it also blocks the vehicle's other reports."""
+    for match in await list_open_reports_with_same_plate(context, reports):
+        if match.hold and match not in reports:
+            raise PlateHeldError("another open report with the same plate has a hold")
 
 
 async def find_related_reports(

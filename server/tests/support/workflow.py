@@ -1,5 +1,7 @@
 """Requests and factories that move a report through its statuses, as the app does."""
 
+from uuid import uuid4
+
 from tests.support.media import create_image, post_media
 from tests.support.reports import (
     create_report,
@@ -103,12 +105,16 @@ async def create_inspected_report(agent, **sheet_fields):
     return await get_report(agent, report)
 
 
-async def create_submitted_report(agent):
-    return read_json(await post_action(agent, await create_inspected_report(agent), "submit"))
+async def create_submitted_report(agent, **sheet_fields):
+    """Each report is another vehicle unless `plate` is given: a hold extends to a shared plate."""
+    sheet_fields.setdefault("plate", f"KX-{uuid4().hex[:8]}")
+    report = await create_inspected_report(agent, **sheet_fields)
+    return read_json(await post_action(agent, report, "submit"))
 
 
-async def create_approved_report(agent, approver):
-    return read_json(await post_decision(approver, await create_submitted_report(agent)))
+async def create_approved_report(agent, approver, **sheet_fields):
+    report = await create_submitted_report(agent, **sheet_fields)
+    return read_json(await post_decision(approver, report))
 
 
 async def create_started_operation(operator, reports):

@@ -1,0 +1,45 @@
+from tests.support.reports import get_report, read_json
+from tests.support.workflow import (
+    create_approved_report,
+    create_inspected_report,
+    create_submitted_report,
+    get_status,
+    post_decision,
+    post_hold,
+    post_operation,
+    read_error,
+)
+
+
+async def test_hold_unschedules_another_report_with_the_same_plate(agent, approver, operator):
+    scheduled_report = await create_approved_report(agent, approver, plate="BD62-LNW")
+    read_json(await post_operation(operator, [scheduled_report]))
+
+    read_json(await post_hold(agent, await create_inspected_report(agent, plate="BD62LNW")))
+
+    assert await get_status(agent, scheduled_report) == "approved"
+
+
+async def test_hold_does_not_extend_to_a_report_with_the_same_placeholder_plate(agent):
+    other_report = await create_inspected_report(agent, plate="UNKNOWN")
+
+    read_json(await post_hold(agent, await create_inspected_report(agent, plate="UNKNOWN")))
+
+    assert (await get_report(agent, other_report))["hold"] is None
+
+
+async def test_approval_returns_409_when_an_earlier_report_of_the_plate_is_held(agent, approver):
+    read_json(await post_hold(agent, await create_inspected_report(agent, plate="BD62-LNW")))
+    report = await create_submitted_report(agent, plate="BD62-LNW")
+
+    assert read_error(await post_decision(approver, report)) == (409, "plate_held")
+
+
+async def test_scheduling_returns_409_while_another_report_of_the_plate_is_held(
+    agent, approver, operator
+):
+    report = await create_approved_report(agent, approver, plate="BD62-LNW")
+    read_json(await post_hold(agent, await create_inspected_report(agent, plate="BD62-LNW")))
+    read_json(await approver.delete(f"/reports/{report['id']}/hold"))
+
+    assert read_error(await post_operation(operator, [report])) == (409, "plate_held")
