@@ -71,8 +71,9 @@ def get_driver_url(database_url: str) -> URL:
 def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         get_driver_url(database_url),
-        pool_size=10,
-        max_overflow=5,
+        # An overflow connection would be opened and closed again for each burst of requests.
+        pool_size=15,
+        max_overflow=0,
         pool_pre_ping=True,
         # Bound parameters hold personal data and must not reach the log in an error message.
         hide_parameters=True,

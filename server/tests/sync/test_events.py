@@ -164,7 +164,7 @@ async def test_stream_ends_when_its_token_expires(server_urls, area, create_clie
 
 
 async def test_open_streams_hold_no_pooled_connection(server_urls, agent):
-    stream_count = 40  # More than the pool's size with its overflow.
+    stream_count = 40  # More than the pool's size.
     async with create_http_client(server_urls[0], agent.headers) as client:
         request = client.build_request("GET", "/events")
         streams = [await client.send(request, stream=True) for _ in range(stream_count)]
