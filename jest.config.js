@@ -37,6 +37,8 @@ function createAcceptanceProject(platform) {
 
 module.exports = {
 	testTimeout: 120_000,
+	// A worker retains the module registry of every file that it has run.
+	workerIdleMemoryLimit: "1.5GB",
 	projects: [
 		{
 			...sharedOptions,
