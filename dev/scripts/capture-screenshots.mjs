@@ -17,9 +17,10 @@ const VARIANTS = [
 	{ name: "large-text", colorScheme: "light", width: 390, height: 844, isForMainScenes: true },
 ];
 
-/** Runs in the page and approximates a 200% system font scale, which leaves icons as they are. */
+/** Runs in the page and approximates a 200% system font scale, which spares icons and tab labels. */
 function doubleTextSize() {
 	const styles = [...document.querySelectorAll("[dir=auto], input, textarea")]
+		.filter((element) => !element.closest("[role=tablist]"))
 		.map((element) => ({ element, computedStyle: getComputedStyle(element) }))
 		.filter(({ computedStyle }) => computedStyle.fontFamily.includes("Inter"))
 		.map(({ element, computedStyle: { fontSize, lineHeight } }) => ({
