@@ -14,10 +14,8 @@ TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 async function startPreview() {
 	const parameters = new URLSearchParams(location.search);
 	const apiUrl = parameters.get("apiUrl") ?? process.env.EXPO_PUBLIC_API_URL;
-	const tables = {};
-	for (const name of TABLE_NAMES) {
-		tables[name] = await openPersistentTable(`${apiUrl} ${name}`);
-	}
+	const openTable = async (name) => [name, await openPersistentTable(`${apiUrl} ${name}`)];
+	const tables = Object.fromEntries(await Promise.all(TABLE_NAMES.map(openTable)));
 	const device = createFakeDevice({ apiUrl, tables, host: browserHost });
 	const adapters = device.createAdapters({ initialUrl: parameters.get("link") });
 
