@@ -16,7 +16,7 @@ const SCREENS = [
 		buttons: [/inspected lane/, /^Vehicle sheet/],
 		readyText: "Save sheet",
 	},
-	{ name: "Approvals", role: "approver", tab: "Approvals", readyText: /^Waiting/ },
+	{ name: "Approvals", role: "approver", tab: "Approvals", readyText: "Oldest first" },
 	{ name: "Operations", role: "operator", tab: "Operations", readyText: "Flatbed 2" },
 	{ name: "Insights", role: "admin", tab: "Insights", readyText: "Open by status" },
 	{ name: "Admin", role: "admin", tab: "Admin", readyText: "Active users" },
