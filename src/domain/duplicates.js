@@ -7,6 +7,8 @@ const METRES_PER_DEGREE = 111000;
 const PLACEHOLDER_KEY_PATTERN =
 	/^(X*|0+|NA|NIL|NONE|NULL|UNK|UNKNOWN|NOTKNOWN|MISSING|UNREADABLE|ILLEGIBLE|NOTVISIBLE|NOPLATES?|NOTAGS?|NOREG)$/;
 
+const plateKeyBySheet = new WeakMap();
+
 /** Returns the form in which plates are compared, or null when `plate` identifies no vehicle. */
 export function computePlateKey(plate) {
 	if (!plate) return null;
@@ -15,6 +17,12 @@ export function computePlateKey(plate) {
 		.normalize("NFC")
 		.replace(/[^\p{L}\p{N}]/gu, "");
 	return PLACEHOLDER_KEY_PATTERN.test(key) ? null : key;
+}
+
+function getPlateKey({ sheet }) {
+	if (!sheet) return null;
+	if (!plateKeyBySheet.has(sheet)) plateKeyBySheet.set(sheet, computePlateKey(sheet.plate));
+	return plateKeyBySheet.get(sheet);
 }
 
 /** Returns the open reports within NEARBY_RADIUS_METRES of `position`, nearest first. */
@@ -29,10 +37,8 @@ export function listNearbyReports(reports, position) {
 /** Sorts the other `reports` that may be about `report`'s vehicle. None is in two lists. */
 export function findRelatedReports(report, reports) {
 	const others = reports.filter(({ id }) => id !== report.id);
-	const plateKey = computePlateKey(report.sheet?.plate);
-	const plateMatches = plateKey
-		? others.filter(({ sheet }) => computePlateKey(sheet?.plate) === plateKey)
-		: [];
+	const plateKey = getPlateKey(report);
+	const plateMatches = plateKey ? others.filter((other) => getPlateKey(other) === plateKey) : [];
 	const nearby = isReportOpen(report) ? listNearbyReports(others, report) : [];
 	return {
 		samePlate: plateMatches.filter(isReportOpen),
