@@ -10,15 +10,20 @@ import { ReadOnlyCallout } from "../../components/reports/ReadOnlyCallout";
 import { useCanEditRecord } from "../../hooks/inspection/useCanEditRecord";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { getErrorMessage } from "../../messages/errors";
+import { formatMissingFields } from "../../messages/reports";
 import { DraftStatus } from "./DraftStatus";
 
-/** The frame of the sheet and offence forms. `editor` comes from `useRecordForm`. */
+/**
+ * The frame of the sheet and offence forms. `editor` comes from `useRecordForm`.
+ * `missingFields` lists what a blocked Submit still needs.
+ */
 export function RecordFormScreen({
 	report,
 	editor,
 	saveLabel,
 	createPayload,
 	onReopen,
+	missingFields = [],
 	children,
 	...screenProps
 }) {
@@ -65,6 +70,9 @@ export function RecordFormScreen({
 					title="Your last save was not accepted"
 					message={getErrorMessage(refusal)}
 				/>
+			)}
+			{missingFields.length > 0 && (
+				<Callout tone="error" message={`To submit, add ${formatMissingFields(missingFields)}.`} />
 			)}
 			{children}
 			{isConfirmingDiscard && (

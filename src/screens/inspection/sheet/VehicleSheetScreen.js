@@ -19,14 +19,12 @@ const MISSING_MESSAGES = {
 	model: "Enter the model to submit",
 	condition: "Choose the condition to submit",
 };
-const NO_MESSAGES = {};
 
 function createSheetValues(sheet) {
 	return pickFields(sheet ?? EMPTY_SHEET, EDITABLE_FIELDS.sheet);
 }
 
-function getMissingMessages(report, values) {
-	const missingFields = listMissingFields({ ...report, sheet: values });
+function getMissingMessages(missingFields) {
 	const fieldNames = Object.keys(MISSING_MESSAGES).filter((name) => missingFields.includes(name));
 	return pickFields(MISSING_MESSAGES, fieldNames);
 }
@@ -38,7 +36,8 @@ function VehicleSheetForm({ report, highlightsMissing, ...screenProps }) {
 	);
 	const { form } = editor;
 	const values = useWatch({ control: form.control, disabled: !highlightsMissing });
-	const missingMessages = highlightsMissing ? getMissingMessages(report, values) : NO_MESSAGES;
+	const missingFields = highlightsMissing ? listMissingFields({ ...report, sheet: values }) : [];
+	const missingMessages = getMissingMessages(missingFields);
 	const isLaidOutRef = useRef(false);
 
 	function focusFirstMissingField() {
@@ -55,6 +54,7 @@ function VehicleSheetForm({ report, highlightsMissing, ...screenProps }) {
 			editor={editor}
 			saveLabel="Save sheet"
 			createPayload={normalizeSheet}
+			missingFields={missingFields}
 			onContentSizeChange={focusFirstMissingField}
 			{...screenProps}
 		>

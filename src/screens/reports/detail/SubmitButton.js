@@ -9,8 +9,6 @@ import { useAdapters } from "../../../context/ServicesContext";
 import { listMissingFields } from "../../../domain/submission";
 import { useReportDrafts } from "../../../hooks/sync/useDrafts";
 import { useEnqueue } from "../../../hooks/sync/useOutbox";
-import { formatMissingFields } from "../../../messages/reports";
-import { showErrorToast } from "../../../utils/toasts";
 
 const DRAFT_NAMES = {
 	sheet: "the vehicle sheet",
@@ -29,9 +27,11 @@ export function SubmitButton({ report, style }) {
 
 	function showMissingFields(fields) {
 		haptics.notifyError();
-		showErrorToast(`To submit, add ${formatMissingFields(fields)}.`);
-		if (fields[0] === "offences") navigation.navigate("Offence", { reportId });
-		else navigation.navigate("VehicleSheet", { reportId, highlightsMissing: true });
+		if (fields[0] === "offences") {
+			navigation.navigate("Offence", { reportId, missingFields: fields });
+		} else {
+			navigation.navigate("VehicleSheet", { reportId, highlightsMissing: true });
+		}
 	}
 
 	function queueSubmission() {
