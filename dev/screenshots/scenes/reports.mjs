@@ -1,3 +1,5 @@
+import { signIn } from "../../../tests/support/preview.mjs";
+
 const pressButton = (page, name) => page.getByRole("button", { name }).first().click();
 const selectOption = (page, name) => page.getByRole("radio", { name }).click();
 const scrollToText = (page, text) =>
@@ -55,6 +57,38 @@ export const scenes = [
 		name: "list-empty",
 		getUser: inTestArea("agent"),
 		prepare: (page) => page.getByText("No reports in your area").waitFor(),
+	},
+	{
+		name: "list-loading",
+		async prepare(page, preview) {
+			await page.evaluate(() => window.fakeDevice.delayRequests({ path: "/reports" }));
+			await signIn(page, (await preview.createTestArea()).agent);
+			await page.getByLabel("Loading").waitFor();
+		},
+	},
+	{
+		name: "list-error",
+		async prepare(page, preview) {
+			await page.evaluate(() =>
+				window.fakeDevice.stubResponses(
+					{ path: "/reports", count: 100 },
+					{ status: 503, body: {} },
+				),
+			);
+			await signIn(page, (await preview.createTestArea()).agent);
+			await page.getByRole("button", { name: "Retry" }).waitFor();
+		},
+	},
+	{
+		name: "detail-no-longer-available",
+		async prepare(page, preview) {
+			const area = await preview.createTestArea();
+			const report = await createHeldReport(area);
+			await signIn(page, area.operator);
+			await openFirstReport(page, "On hold");
+			await area.approver.post(`/reports/${report.id}/withdraw-approval`, { note: "Insured" });
+			await page.getByText("This report is no longer available").waitFor();
+		},
 	},
 	{
 		name: "list-offline-no-results",

@@ -26,7 +26,7 @@ export function Callout({ tone = "accent", icon, title, message, action }) {
 					</AppText>
 				) : null}
 				{message ? <AppText variant={title ? "secondary" : "body"}>{message}</AppText> : null}
-				{action && <Button variant="secondary" isCompact {...action} />}
+				{action && <Button variant="secondary" isCompact style={styles.action} {...action} />}
 			</View>
 		</View>
 	);
@@ -41,4 +41,5 @@ const styles = StyleSheet.create({
 		borderWidth: 1,
 	},
 	content: { flex: 1, gap: spacing.xs },
+	action: { marginTop: spacing.xs },
 });

@@ -14,7 +14,13 @@ export function StackHeader({ title, actions, onBack }) {
 		<HeaderBar>
 			<Row gap="xs" style={styles.row}>
 				<IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />
-				<AppText role="heading" variant="subheading" numberOfLines={2} style={styles.title}>
+				<AppText
+					role="heading"
+					variant="subheading"
+					numberOfLines={2}
+					maxFontSizeMultiplier={1.5}
+					style={styles.title}
+				>
 					{title}
 				</AppText>
 				{actions}

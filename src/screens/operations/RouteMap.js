@@ -8,9 +8,8 @@ import { computeRegion } from "../../domain/geo";
 import { STOP_STATE_OPTIONS } from "../../messages/operations";
 import { spacing } from "../../theme/metrics";
 
-// Leaves room for the pins at the edges, and for the card that overlaps the map.
-const REGION_SCALE = 2;
-const CARD_OVERLAP = 20;
+// Leaves room for the pins at the edges.
+const REGION_SCALE = 1.7;
 
 function getPinProps({ state, number }, isNext, colors) {
 	if (state === "pending") {
@@ -54,9 +53,8 @@ export function RouteMap({ stops, nextStop }) {
 
 const styles = StyleSheet.create({
 	frame: {
-		height: 200,
+		height: 170,
 		marginHorizontal: -spacing.lg,
 		marginTop: -spacing.lg,
-		marginBottom: -(CARD_OVERLAP + spacing.md),
 	},
 });

@@ -20,7 +20,7 @@ export function StopRow({ stop, handle, onPress }) {
 		report && joinParts(report.sheet?.plate ?? "No plate", formatVehicleName(report.sheet));
 	const stateLabel = STOP_STATE_OPTIONS[state]?.label;
 	const queueLabel = isQueued && "Waiting to send";
-	const labelParts = [number && `Stop ${number}`, title, vehicle, stateLabel, queueLabel];
+	const labelParts = [number && `Stop ${number}`, title, vehicle, queueLabel, stateLabel];
 
 	return (
 		<Row gap="xs" style={{ backgroundColor: colors.card }}>
