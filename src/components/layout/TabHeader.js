@@ -13,7 +13,13 @@ export function TabHeader({ title, subtitle, dotTone, actions, children }) {
 		<HeaderBar>
 			<Row style={styles.row}>
 				<View style={styles.titles}>
-					<AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+					<AppText
+						role="heading"
+						variant="title"
+						maxFontSizeMultiplier={1.5}
+						numberOfLines={1}
+						adjustsFontSizeToFit
+					>
 						{title}
 					</AppText>
 					{subtitle ? (
