@@ -24,9 +24,17 @@ async function openOperation() {
 	return { page, reportIds: reports.map(({ id }) => id) };
 }
 
+/** The list ignores a press until it has measured its rows and positioned them absolutely. */
+function isRowPositioned(handle) {
+	const getRow = (element) =>
+		getComputedStyle(element).position === "absolute" ? element : getRow(element.parentElement);
+	return getRow(handle).querySelectorAll("[data-testid^=drag-handle]").length === 1;
+}
+
 async function dragStop(page, reportId, targetReportId) {
 	const findHandle = (id) => page.getByTestId(`drag-handle-${id}`).filter({ visible: true });
 	await findHandle(reportId).hover();
+	await page.waitForFunction(isRowPositioned, await findHandle(reportId).elementHandle());
 	const target = await findHandle(targetReportId).boundingBox();
 	await page.mouse.down();
 	// The list activates the drag in an animation frame after the press.
