@@ -5,6 +5,7 @@ import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { IconTile } from "../IconTile";
 import { Touchable } from "../Touchable";
+import { Row } from "./Row";
 
 /** `leading` replaces the icon tile. `value` is text at the end, and `trailing` any element. */
 export function ListRow({
@@ -28,20 +29,22 @@ export function ListRow({
 			{...props}
 		>
 			{leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-			<View style={styles.text}>
-				<AppText variant="rowTitle">{title}</AppText>
-				{subtitle ? (
-					<AppText variant="secondary" color="textSecondary">
-						{subtitle}
+			<Row isSpread wraps style={styles.content}>
+				<View style={styles.text}>
+					<AppText variant="rowTitle">{title}</AppText>
+					{subtitle ? (
+						<AppText variant="secondary" color="textSecondary">
+							{subtitle}
+						</AppText>
+					) : null}
+				</View>
+				{value ? (
+					<AppText variant="secondary" color="textSecondary" style={styles.value}>
+						{value}
 					</AppText>
 				) : null}
-			</View>
-			{value ? (
-				<AppText variant="secondary" color="textSecondary" style={styles.value}>
-					{value}
-				</AppText>
-			) : null}
-			{trailing}
+				{trailing}
+			</Row>
 			{hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
 		</Container>
 	);
@@ -56,7 +59,9 @@ const styles = StyleSheet.create({
 		paddingHorizontal: spacing.lg - 2,
 		paddingVertical: spacing.md,
 	},
-	text: { flex: 1, gap: 1 },
-	value: { maxWidth: "45%", textAlign: "right" },
+	content: { flex: 1 },
+	// With large text, the value and the trailing element move below the title.
+	text: { flexGrow: 1, flexShrink: 1, flexBasis: "55%", gap: 1 },
+	value: { maxWidth: "100%", textAlign: "right" },
 	disabled: { opacity: 0.55 },
 });
