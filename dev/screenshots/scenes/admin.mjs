@@ -152,7 +152,10 @@ export const scenes = [
 	}),
 	createScene("boundary", [/Boundary/, "Point 3"], { isMain: true }),
 	createScene("boundary-crossing", [/Boundary/], {
-		after: (page) => dragPoint(page, 3, { x: 150, y: 640 }),
+		async after(page) {
+			await dragPoint(page, 3, { x: 150, y: 690 });
+			await waitForText(page, /cross/);
+		},
 	}),
 	createScene("boundary-review", [/Boundary/], {
 		after: (page) => reviewMovedPoint(page, { x: 220, y: 240 }),
