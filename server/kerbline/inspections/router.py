@@ -29,6 +29,7 @@ from kerbline.inspections.schemas import (
     SheetResponse,
     WithdrawalRequest,
 )
+from kerbline.operations.holds import save_sheet_and_extend_hold
 from kerbline.reports.changes import ReportHeldError
 from kerbline.reports.duplicates import PlateHeldError
 from kerbline.reports.schemas import ReportResponse
@@ -53,7 +54,7 @@ async def save_sheet(
 ) -> SavedSheetResponse:
     report = await get_report(write, report_id)
     return await idempotency.run_once(
-        SavedSheetResponse, lambda: evidence.save_sheet(write, report, body)
+        SavedSheetResponse, lambda: save_sheet_and_extend_hold(write, report, body)
     )
 
 

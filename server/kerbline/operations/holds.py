@@ -2,6 +2,8 @@
 
 from kerbline.areas.context import AreaWrite
 from kerbline.history.models import EventType
+from kerbline.inspections.evidence import save_sheet
+from kerbline.inspections.schemas import SavedSheetResponse, SheetRequest
 from kerbline.operations import stops
 from kerbline.operations.models import StopState
 from kerbline.reports.changes import check_not_held, check_status, record_change
@@ -13,14 +15,29 @@ from kerbline.reports.values import Hold
 
 
 async def place_hold(write: AreaWrite, report: Report, request: HoldRequest) -> None:
-    """Hold `report` and the vehicle's other open reports, through which it could be towed too."""
     check_status(report, OPEN_STATUSES)
     check_not_held(report)
     check_reason_note(request.reason_code, request.note)
     await apply_hold(write, report, request)
+    await extend_hold(write, report, request)
+
+
+async def extend_hold(write: AreaWrite, report: Report, request: HoldRequest) -> None:
+    """Hold the vehicle's other open reports, through which it could be towed too."""
     for other_report in await list_open_reports_with_same_plate(write, [report]):
         if other_report.hold is None:
             await apply_hold(write, other_report, request)
+
+
+async def save_sheet_and_extend_hold(
+    write: AreaWrite, report: Report, request: SheetRequest
+) -> SavedSheetResponse:
+    """A report can be held before its plate is known."""
+    previous_plate = report.sheet.plate if report.sheet else None
+    response = await save_sheet(write, report, request)
+    if report.hold and response.plate != previous_plate:
+        await extend_hold(write, report, HoldRequest.model_validate(report.hold))
+    return response
 
 
 async def apply_hold(write: AreaWrite, report: Report, request: HoldRequest) -> None:

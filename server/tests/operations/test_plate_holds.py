@@ -1,4 +1,4 @@
-from tests.support.reports import get_report, read_json
+from tests.support.reports import create_report, get_report, put_sheet, read_json
 from tests.support.workflow import (
     create_approved_report,
     create_inspected_report,
@@ -43,3 +43,13 @@ async def test_scheduling_returns_409_while_another_report_of_the_plate_is_held(
     read_json(await approver.delete(f"/reports/{report['id']}/hold"))
 
     assert read_error(await post_operation(operator, [report])) == (409, "plate_held")
+
+
+async def test_plate_saved_on_a_held_report_unschedules_its_other_report(agent, approver, operator):
+    scheduled_report = await create_approved_report(agent, approver, plate="BD62-LNW")
+    read_json(await post_operation(operator, [scheduled_report]))
+    held_report = read_json(await post_hold(agent, await create_report(agent)))
+
+    read_json(await put_sheet(agent, held_report, plate="BD62-LNW"))
+
+    assert await get_status(agent, scheduled_report) == "approved"
