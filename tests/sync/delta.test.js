@@ -53,7 +53,7 @@ test("a 410 keeps the outbox and the drafts", async () => {
 });
 
 test("the next launch completes a purge that was killed halfway", async () => {
-	client.device.dropRequests({ path: "/history", count: Infinity });
+	client.device.dropRequests({ path: /\/history$/, count: Infinity });
 	await client.workspace.sync.requestSync();
 	await storeLostVersion();
 	expireCursor();
@@ -62,6 +62,8 @@ test("the next launch completes a purge that was killed halfway", async () => {
 	await waitUntil(() => !client.hasPendingTermination());
 
 	await client.restartApp();
+	// A background write can move the kill before the purge. A server refuses that cursor again.
+	if (client.workspace.store.getSyncPosition()) expireCursor();
 	await client.workspace.sync.requestSync();
 
 	expect(client.getReport(report)).toEqual(report);
