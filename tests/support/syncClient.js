@@ -7,19 +7,26 @@ const clients = [];
 /** The app's services on a fake device, without a UI. `workspace` is the current launch's. */
 export function createSyncClient(device = createTestDevice()) {
 	let services = null;
-	let remainingWriteCount = Infinity;
+	let isTerminatingWrite = null;
 
 	function terminateApp() {
-		remainingWriteCount = Infinity;
+		isTerminatingWrite = null;
 		device.terminateApp();
 		// This only cancels timers: the adapters of a terminated launch do nothing.
 		services?.stop();
 	}
 
-	function countWrites(write) {
-		return (entries) => {
-			if (remainingWriteCount-- === 0) terminateApp();
-			return write(entries);
+	function interceptWrites(storage) {
+		return {
+			...storage,
+			multiSet(entries) {
+				if (isTerminatingWrite?.(entries.map(([key]) => key))) terminateApp();
+				return storage.multiSet(entries);
+			},
+			multiRemove(keys) {
+				if (isTerminatingWrite?.(keys)) terminateApp();
+				return storage.multiRemove(keys);
+			},
 		};
 	}
 
@@ -37,16 +44,19 @@ export function createSyncClient(device = createTestDevice()) {
 
 		/** Kills the app in place of the record write that follows the next `writeCount`. */
 		terminateAfterWrites(writeCount) {
-			remainingWriteCount = writeCount;
+			let remainingCount = writeCount;
+			isTerminatingWrite = () => remainingCount-- === 0;
 		},
-		hasPendingTermination: () => remainingWriteCount !== Infinity,
+		/** Kills the app in place of the next write or removal of a key that matches `keyPattern`. */
+		terminateBeforeWrite(keyPattern) {
+			isTerminatingWrite = (keys) => keys.some((key) => keyPattern.test(key));
+		},
+		hasPendingTermination: () => isTerminatingWrite !== null,
 
 		async restartApp() {
 			terminateApp();
 			const { storage, ...adapters } = device.createAdapters();
-			const multiSet = countWrites(storage.multiSet);
-			const multiRemove = countWrites(storage.multiRemove);
-			services = createServices({ ...adapters, storage: { ...storage, multiSet, multiRemove } });
+			services = createServices({ ...adapters, storage: interceptWrites(storage) });
 			await services.start();
 		},
 

@@ -80,7 +80,7 @@ test("a sign-out that keeps edits leaves only them", async () => {
 
 test("the next launch completes a sign-out that was killed halfway", async () => {
 	await client.device.setConnected(false);
-	client.terminateAfterWrites(1);
+	client.terminateBeforeWrite(/\/reports\//);
 	client.session.signOut({ keepsEdits: true });
 	await waitUntil(() => !client.hasPendingTermination());
 
