@@ -10,11 +10,11 @@ from dev.seed.vehicles import Vehicle, generate_vehicle
 from kerbline.areas.context import AreaWrite
 from kerbline.feed.ingest import FIXMYSTREET_SOURCE, PublicReport, ingest_reports
 from kerbline.inspections import approval, drawings, evidence, notices, schemas
+from kerbline.inspections.duplicates import close_as_duplicate
 from kerbline.media.models import MediaKind, MediaPurpose
 from kerbline.media.service import add_media
 from kerbline.media.storage import StoredFile
 from kerbline.operations.holds import place_hold
-from kerbline.reports.duplicates import close_as_duplicate
 from kerbline.reports.models import Report
 from kerbline.reports.schemas import CloseRequest, HoldRequest, ReportPosition
 from kerbline.reports.service import close_report, create_field_report

@@ -28,6 +28,7 @@ from kerbline.inspections.router import router as inspections_router
 from kerbline.jobs import run_scheduler
 from kerbline.mail.smtp import SmtpMailer
 from kerbline.media.router import router as media_router
+from kerbline.operations.holds_router import router as holds_router
 from kerbline.operations.router import router as operations_router
 from kerbline.privacy.router import router as privacy_router
 from kerbline.reports.router import router as reports_router
@@ -49,6 +50,7 @@ ROUTERS: list[APIRouter] = [
     media_router,
     inspections_router,
     operations_router,
+    holds_router,
     feed_router,
     sync_router,
     privacy_router,

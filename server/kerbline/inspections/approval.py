@@ -16,8 +16,8 @@ from kerbline.history.models import EventType
 from kerbline.inspections.schemas import DecisionRequest
 from kerbline.media.models import MediaPurpose
 from kerbline.reports.changes import change_status, check_not_held, check_status
-from kerbline.reports.duplicates import check_plates_not_held
 from kerbline.reports.models import EDITABLE_STATUSES, Report, ReportStatus
+from kerbline.reports.related_reports import check_plates_not_held
 from kerbline.reports.values import Approval
 from kerbline.reports.visibility import serialize_report
 

@@ -14,7 +14,7 @@ from kerbline.core.errors import (
     VersionConflictError,
     describe_errors,
 )
-from kerbline.inspections import approval, drawings, evidence, notices
+from kerbline.inspections import approval, drawings, duplicates, evidence, notices
 from kerbline.inspections.schemas import (
     DecisionRequest,
     DrawingRequest,
@@ -24,15 +24,12 @@ from kerbline.inspections.schemas import (
     ReinspectionRequest,
     SavedDrawingResponse,
     SavedOffenceResponse,
-    SavedSheetResponse,
-    SheetRequest,
     SheetResponse,
     WithdrawalRequest,
 )
-from kerbline.operations.holds import save_sheet_and_extend_hold
 from kerbline.reports.changes import ReportHeldError
-from kerbline.reports.duplicates import PlateHeldError
-from kerbline.reports.schemas import ReportResponse
+from kerbline.reports.related_reports import PlateHeldError
+from kerbline.reports.schemas import DuplicateRequest, ReportResponse
 from kerbline.reports.visibility import get_report, serialize_report, serialize_sheet
 
 router = APIRouter(prefix="/reports/{report_id}", tags=["inspections"])
@@ -46,16 +43,6 @@ async def read_sheet(report_id: UUID, context: MemberContext) -> SheetResponse:
     if sheet is None:
         raise NotFoundError(f"report {report_id} has no sheet")
     return sheet
-
-
-@router.put("/sheet", responses=VERSIONED_WRITE_ERRORS)
-async def save_sheet(
-    report_id: UUID, body: SheetRequest, write: AgentWrite, idempotency: RequestIdempotency
-) -> SavedSheetResponse:
-    report = await get_report(write, report_id)
-    return await idempotency.run_once(
-        SavedSheetResponse, lambda: save_sheet_and_extend_hold(write, report, body)
-    )
 
 
 @router.post("/offences", status_code=201, responses=VERSIONED_WRITE_ERRORS)
@@ -109,6 +96,16 @@ async def record_reinspection(
     report = await get_report(write, report_id)
     if await idempotency.claim_key():
         notices.record_reinspection(write, report, body)
+    return serialize_report(write, report)
+
+
+@router.post("/duplicate", responses=describe_errors(InvalidStatusError, ReportHeldError))
+async def close_as_duplicate(
+    report_id: UUID, body: DuplicateRequest, write: AgentWrite, idempotency: RequestIdempotency
+) -> ReportResponse:
+    report = await get_report(write, report_id)
+    if await idempotency.claim_key():
+        await duplicates.close_as_duplicate(write, report, body.duplicate_of_id)
     return serialize_report(write, report)
 
 

@@ -7,8 +7,8 @@ from kerbline.inspections.schemas import SavedSheetResponse, SheetRequest
 from kerbline.operations import stops
 from kerbline.operations.models import StopState
 from kerbline.reports.changes import check_not_held, check_status, record_change
-from kerbline.reports.duplicates import list_open_reports_with_same_plate
 from kerbline.reports.models import OPEN_STATUSES, Report
+from kerbline.reports.related_reports import list_open_reports_with_same_plate
 from kerbline.reports.schemas import HoldRequest
 from kerbline.reports.service import check_reason_note
 from kerbline.reports.values import Hold

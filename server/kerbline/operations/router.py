@@ -3,13 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from kerbline.areas.context import AreaContext, AreaWrite
+from kerbline.areas.context import AreaContext
 from kerbline.areas.dependencies import (
-    ApproverWrite,
     OperatorWrite,
     RequestIdempotency,
     require_role,
-    require_write,
 )
 from kerbline.core.errors import (
     InvalidStatusError,
@@ -17,7 +15,7 @@ from kerbline.core.errors import (
     VersionConflictError,
     describe_errors,
 )
-from kerbline.operations import holds, outcomes, service
+from kerbline.operations import outcomes, service
 from kerbline.operations.schemas import (
     OperationCreateRequest,
     OperationResponse,
@@ -25,10 +23,10 @@ from kerbline.operations.schemas import (
     OutcomeRequest,
 )
 from kerbline.reports.changes import ReportHeldError
-from kerbline.reports.duplicates import PlateHeldError
 from kerbline.reports.models import OPERATOR_STATUSES
-from kerbline.reports.schemas import HoldRequest, ReportResponse
-from kerbline.reports.visibility import get_report, get_stop_report, serialize_report
+from kerbline.reports.related_reports import PlateHeldError
+from kerbline.reports.schemas import ReportResponse
+from kerbline.reports.visibility import get_stop_report, serialize_report
 from kerbline.users.models import Role
 
 router = APIRouter(tags=["operations"])
@@ -38,7 +36,6 @@ PLANNING_ERRORS = describe_errors(
 )
 
 OperatorContext = Annotated[AreaContext, Depends(require_role(Role.OPERATOR))]
-HoldWrite = Annotated[AreaWrite, Depends(require_write(Role.AGENT, Role.APPROVER))]
 
 
 @router.get("/operations")
@@ -97,26 +94,4 @@ async def record_outcome(
     # A repeated outcome must not disclose a report whose approval has since been withdrawn.
     if report.status not in OPERATOR_STATUSES:
         raise NotFoundError(f"report {report_id} is not visible to the caller")
-    return serialize_report(write, report)
-
-
-@router.post(
-    "/reports/{report_id}/hold", responses=describe_errors(InvalidStatusError, ReportHeldError)
-)
-async def place_hold(
-    report_id: UUID, body: HoldRequest, write: HoldWrite, idempotency: RequestIdempotency
-) -> ReportResponse:
-    report = await get_report(write, report_id)
-    if await idempotency.claim_key():
-        await holds.place_hold(write, report, body)
-    return serialize_report(write, report)
-
-
-@router.delete("/reports/{report_id}/hold")
-async def release_hold(
-    report_id: UUID, write: ApproverWrite, idempotency: RequestIdempotency
-) -> ReportResponse:
-    report = await get_report(write, report_id)
-    if await idempotency.claim_key():
-        holds.release_hold(write, report)
     return serialize_report(write, report)

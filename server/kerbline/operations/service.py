@@ -19,8 +19,8 @@ from kerbline.operations.schemas import (
     OperationResponse,
     OperationUpdateRequest,
 )
-from kerbline.reports.duplicates import check_plates_not_held
 from kerbline.reports.models import Report
+from kerbline.reports.related_reports import check_plates_not_held
 from kerbline.reports.visibility import build_retention_filter, build_visibility_filter
 
 PLAN_FIELDS = ("date", "window_start", "window_end", "truck_label", "crew_note")

@@ -57,6 +57,7 @@ class Report(Base):
             None, "area_id", "change_number", "id", postgresql_include=["is_in_area", "ended_at"]
         ),
         Index(None, "area_id", "lat", "lng"),
+        Index(None, "area_id", "created_at"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -109,6 +110,28 @@ class Report(Base):
             for media in self.media
             if media.kind == MediaKind.PHOTO and media.purpose == purpose
         ]
+
+
+class SearchDocument(Base):
+    """A report's reference, address, plate, VIN and notes, normalised for substring search.
+
+    Triggers on `reports` and `vehicle_sheets` write it (migration 0005). It is a separate table so
+    that other updates of a report do not pay for the trigram index.
+    """
+
+    __tablename__ = "search_documents"
+    __table_args__ = (
+        Index(None, "content", postgresql_using="gin", postgresql_ops={"content": "gin_trgm_ops"}),
+        Index(None, "area_id", "created_at"),
+    )
+
+    report_id: Mapped[UUID] = mapped_column(
+        ForeignKey("reports.id", ondelete="CASCADE"), primary_key=True
+    )
+    # Copied from the report, so that a search filters and sorts before it reads any report.
+    area_id: Mapped[UUID]
+    created_at: Mapped[datetime]
+    content: Mapped[str]
 
 
 class ReferenceCounter(Base):

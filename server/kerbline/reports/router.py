@@ -13,11 +13,12 @@ from kerbline.core.errors import (
 )
 from kerbline.history.schemas import HistoryEventResponse
 from kerbline.history.service import list_events
-from kerbline.reports import duplicates, service
+from kerbline.reports import archive, related_reports, service
 from kerbline.reports.changes import ReportHeldError
 from kerbline.reports.schemas import (
+    ArchiveQuery,
+    ArchiveResponse,
     CloseRequest,
-    DuplicateRequest,
     RelatedReportsQuery,
     RelatedReportsResponse,
     ReportPosition,
@@ -80,20 +81,16 @@ async def read_history(report_id: UUID, context: MemberContext) -> list[HistoryE
     return [HistoryEventResponse.model_validate(event) for event in events]
 
 
-@router.post(
-    "/reports/{report_id}/duplicate", responses=describe_errors(InvalidStatusError, ReportHeldError)
-)
-async def close_as_duplicate(
-    report_id: UUID, body: DuplicateRequest, write: AgentWrite, idempotency: RequestIdempotency
-) -> ReportResponse:
-    report = await get_report(write, report_id)
-    if await idempotency.claim_key():
-        await duplicates.close_as_duplicate(write, report, body.duplicate_of_id)
-    return serialize_report(write, report)
-
-
 @router.get("/related-reports")
 async def list_related_reports(
     query: Annotated[RelatedReportsQuery, Query()], context: StaffContext
 ) -> RelatedReportsResponse:
-    return await duplicates.find_related_reports(context, query)
+    return await related_reports.find_related_reports(context, query)
+
+
+@router.get("/archive")
+async def search_archive(
+    query: Annotated[ArchiveQuery, Query()], context: MemberContext
+) -> ArchiveResponse:
+    """Search all visible reports, ignoring case, accents and separators."""
+    return await archive.search_archive(context, query)

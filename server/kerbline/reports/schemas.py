@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from kerbline.core.schemas import FreeText, Latitude, Longitude, Schema, ShortText, Version
+from kerbline.core.schemas import FreeText, Instant, Latitude, Longitude, Schema, ShortText, Version
 from kerbline.inspections.schemas import DrawingResponse, OffenceResponse, SheetResponse
 from kerbline.media.schemas import MediaResponse
 from kerbline.reports.models import ReportSource, ReportStatus
@@ -19,6 +19,9 @@ from kerbline.reports.values import (
     Notice,
     Reinspection,
 )
+
+ARCHIVE_PAGE_SIZE = 50
+MAX_ARCHIVE_OFFSET = 1_000_000
 
 
 class ReportPosition(Schema):
@@ -94,3 +97,20 @@ class RelatedReportsResponse(Schema):
     nearby: list[ReportResponse] = Field(description="Open reports within 50 m, nearest first.")
     same_plate: list[ReportResponse] = Field(description="Open reports with the plate.")
     earlier_cases: list[ReportResponse] = Field(description="Ended reports with the plate.")
+
+
+class ArchiveQuery(Schema):
+    query: ShortText = Field("", description="Part of a plate, VIN, address, note or reference.")
+    status: list[ReportStatus] = Field([], description="Repeat it to match any of several.")
+    created_from: Instant | None = Field(None, description="Inclusive.")
+    created_to: Instant | None = Field(None, description="Exclusive.")
+    ended_from: Instant | None = Field(None, description="Inclusive.")
+    ended_to: Instant | None = Field(None, description="Exclusive.")
+    offset: int = Field(
+        0, ge=0, le=MAX_ARCHIVE_OFFSET, description="The number of reports to skip."
+    )
+
+
+class ArchiveResponse(Schema):
+    reports: list[ReportResponse] = Field(description=f"At most {ARCHIVE_PAGE_SIZE}, newest first.")
+    has_more: bool

@@ -21,11 +21,14 @@ def build_retention_filter(model: type[Report] | type[Operation]) -> ColumnEleme
     return or_(model.ended_at.is_(None), model.ended_at > datetime.now(UTC) - RETENTION_PERIOD)
 
 
+def build_area_filter(context: AreaContext) -> ColumnElement[bool]:
+    return and_(Report.area_id == context.area_id, Report.is_in_area)
+
+
 def build_visibility_filter(context: AreaContext) -> ColumnElement[bool]:
-    is_in_area = and_(Report.area_id == context.area_id, Report.is_in_area)
     if context.actor_role == ActorRole.OPERATOR:
-        return and_(is_in_area, Report.status.in_(OPERATOR_STATUSES))
-    return is_in_area
+        return and_(build_area_filter(context), Report.status.in_(OPERATOR_STATUSES))
+    return build_area_filter(context)
 
 
 async def get_report(context: AreaContext, report_id: UUID) -> Report:

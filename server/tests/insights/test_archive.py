@@ -109,7 +109,7 @@ async def test_date_filter_includes_its_start_and_excludes_its_end(resources, ag
 
 
 async def test_pages_run_from_newest_to_oldest(agent, monkeypatch):
-    monkeypatch.setattr(archive, "PAGE_SIZE", 2)
+    monkeypatch.setattr(archive, "ARCHIVE_PAGE_SIZE", 2)
     ids = [(await create_report(agent))["id"] for _ in range(3)]
 
     pages = [read_json(await agent.get("/archive", params={"offset": offset})) for offset in (0, 2)]
