@@ -4,7 +4,7 @@ import { Button } from "../Button";
 import { Callout } from "./Callout";
 import { ModalSheet } from "./ModalSheet";
 
-/** Asks before an irreversible action. It shows `error` itself, because a modal covers toasts. */
+/** Asks before an irreversible action. It shows `error` above its buttons. */
 export function ConfirmSheet({
 	title,
 	message,

@@ -1,4 +1,6 @@
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 
@@ -10,6 +12,7 @@ import { Icon } from "../Icon";
 
 // Below the header, so that a toast never covers Back.
 const HEADER_CLEARANCE = 60;
+const NO_ANIMATION = { type: "timing", duration: 0 };
 
 function ToastCard({ tone, icon, message, isVisible }) {
 	const { colors } = useAppearance();
@@ -39,9 +42,36 @@ const TOAST_CONFIG = {
 	),
 };
 
-export function ToastHost() {
+/** Toasts appear in the host that was mounted last. */
+export function ToastHost(props) {
 	const { top } = useSafeAreaInsets();
-	return <Toast config={TOAST_CONFIG} topOffset={top + HEADER_CLEARANCE} />;
+	const isMotionReduced = useReducedMotion();
+	return (
+		<Toast
+			config={TOAST_CONFIG}
+			topOffset={top + HEADER_CLEARANCE}
+			animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+			{...props}
+		/>
+	);
+}
+
+/** Shows toasts above a modal. When it unmounts, its visible toast moves to the host beneath. */
+export function ModalToastHost() {
+	const visibleToastRef = useRef(null);
+
+	function setVisibleToast(toast) {
+		visibleToastRef.current = toast;
+	}
+
+	useEffect(
+		() => () => {
+			if (visibleToastRef.current) Toast.show(visibleToastRef.current);
+		},
+		[],
+	);
+
+	return <ToastHost onShow={setVisibleToast} onHide={() => setVisibleToast(null)} />;
 }
 
 const styles = StyleSheet.create({

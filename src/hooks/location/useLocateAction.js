@@ -15,7 +15,7 @@ function rejectAfterTimeout(promise) {
 
 /**
  * For a control that needs the position. `locate` asks for permission, then calls `onLocate`.
- * `onFailure(message)` is for a control in a modal, which covers toasts.
+ * `onFailure(message)` replaces the error toast, for a control that shows the message itself.
  */
 export function useLocateAction(onLocate, onFailure = showErrorToast) {
 	const { position, requestPermission, getCurrentPosition } = useLocation();
