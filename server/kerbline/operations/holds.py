@@ -7,6 +7,7 @@ from kerbline.inspections.schemas import SavedSheetResponse, SheetRequest
 from kerbline.operations import stops
 from kerbline.operations.models import StopState
 from kerbline.reports.changes import check_not_held, check_status, record_change
+from kerbline.reports.identifiers import compute_plate_key
 from kerbline.reports.models import OPEN_STATUSES, Report
 from kerbline.reports.related_reports import list_open_reports_with_same_plate
 from kerbline.reports.schemas import HoldRequest
@@ -33,9 +34,9 @@ async def save_sheet_and_extend_hold(
     write: AreaWrite, report: Report, request: SheetRequest
 ) -> SavedSheetResponse:
     """A report can be held before its plate is known."""
-    previous_plate = report.sheet.plate if report.sheet else None
+    previous_plate_key = report.sheet.plate_key if report.sheet else None
     response = await save_sheet(write, report, request)
-    if report.hold and response.plate != previous_plate:
+    if report.hold and compute_plate_key(response.plate) != previous_plate_key:
         await extend_hold(write, report, HoldRequest.model_validate(report.hold))
     return response
 

@@ -53,3 +53,14 @@ async def test_plate_saved_on_a_held_report_unschedules_its_other_report(agent, 
     read_json(await put_sheet(agent, held_report, plate="BD62-LNW"))
 
     assert await get_status(agent, scheduled_report) == "approved"
+
+
+async def test_reformatting_the_plate_does_not_renew_a_released_hold(agent, approver):
+    other_report = await create_inspected_report(agent, plate="BD62-LNW")
+    held_report = await create_inspected_report(agent, plate="BD62-LNW")
+    read_json(await post_hold(agent, held_report))
+    read_json(await approver.delete(f"/reports/{other_report['id']}/hold"))
+
+    read_json(await put_sheet(agent, held_report, plate="BD62LNW", version=1))
+
+    assert (await get_report(agent, other_report))["hold"] is None
