@@ -7,6 +7,7 @@ from sqlalchemy import select
 from kerbline.areas.context import AreaWrite
 from kerbline.core.errors import InvalidFieldError
 from kerbline.history.models import EventType
+from kerbline.inspections.notices import copy_notice_and_reinspection
 from kerbline.reports.changes import check_status, record_change
 from kerbline.reports.models import OPEN_STATUSES, Report
 from kerbline.reports.schemas import CloseRequest
@@ -24,6 +25,7 @@ async def close_as_duplicate(write: AreaWrite, report: Report, main_report_id: U
     close_report(write, report, CloseRequest(reason_code=CloseReason.DUPLICATE), main_report)
     details = {"duplicateId": report.id, "referenceNumber": report.reference_number}
     record_change(write, main_report, EventType.DUPLICATE_LINKED, details=details)
+    copy_notice_and_reinspection(write, report, main_report)
 
     details = {"duplicateOfId": main_report.id, "referenceNumber": main_report.reference_number}
     for linked_report in await write.session.scalars(

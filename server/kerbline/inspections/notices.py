@@ -17,6 +17,19 @@ from kerbline.reports.models import OPEN_STATUSES, UNAPPROVED_STATUSES, Report
 from kerbline.reports.values import Notice, Reinspection
 
 
+def set_notice(report: Report, notice: Notice) -> None:
+    report.notice = notice
+    if report.reinspection and report.reinspection.observed_at < notice.placed_at:
+        report.reinspection = None
+
+
+def is_latest_visit(report: Report, reinspection: Reinspection) -> bool:
+    if report.notice and reinspection.observed_at < report.notice.placed_at:
+        return False
+    previous = report.reinspection
+    return previous is None or previous.observed_at <= reinspection.observed_at
+
+
 async def record_notice(write: AreaWrite, report: Report, request: NoticeRequest) -> None:
     check_status(report, UNAPPROVED_STATUSES)
     check_attachment(report, "photoId", request.photo_id, MediaKind.PHOTO, MediaPurpose.NOTICE)
@@ -28,9 +41,7 @@ async def record_notice(write: AreaWrite, report: Report, request: NoticeRequest
         photo_id=request.photo_id,
     )
     if report.notice is None or report.notice.placed_at <= placed_at:
-        report.notice = notice
-    if report.reinspection and report.reinspection.observed_at < placed_at:
-        report.reinspection = None
+        set_notice(report, notice)
     record_change(write, report, EventType.NOTICE_PLACED, details=notice.model_dump())
 
 
@@ -41,6 +52,20 @@ def record_reinspection(write: AreaWrite, report: Report, request: ReinspectionR
     )
     observed_at = min(request.observed_at, write.now)
     reinspection = Reinspection(observed_at=observed_at, photo_id=request.photo_id)
-    if report.reinspection is None or report.reinspection.observed_at <= observed_at:
+    if is_latest_visit(report, reinspection):
         report.reinspection = reinspection
     record_change(write, report, EventType.REINSPECTED, details=reinspection.model_dump())
+
+
+def copy_notice_and_reinspection(write: AreaWrite, duplicate: Report, main_report: Report) -> None:
+    """Both notices were placed on one vehicle, so the one that expires later applies."""
+    source = {"referenceNumber": duplicate.reference_number}
+    notice, main_notice = duplicate.notice, main_report.notice
+    if notice and (main_notice is None or main_notice.expires_at < notice.expires_at):
+        set_notice(main_report, notice)
+        details = notice.model_dump() | source
+        record_change(write, main_report, EventType.NOTICE_PLACED, details=details)
+    if duplicate.reinspection and is_latest_visit(main_report, duplicate.reinspection):
+        main_report.reinspection = duplicate.reinspection
+        details = duplicate.reinspection.model_dump() | source
+        record_change(write, main_report, EventType.REINSPECTED, details=details)

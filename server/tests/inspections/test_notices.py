@@ -11,23 +11,13 @@ from tests.support.workflow import (
     post_decision,
     read_error,
     read_field_errors,
+    record_notice,
+    record_reinspection,
     upload_photo,
 )
 
 PAST_TIME = "2024-03-01T09:00:00Z"
 LATER_PAST_TIME = "2024-03-10T09:00:00Z"
-
-
-async def record_notice(agent, report, placed_at):
-    photo_id = await upload_photo(agent, report, "notice")
-    return read_json(
-        await post_action(agent, report, "notice", photoId=photo_id, placedAt=placed_at)
-    )
-
-
-async def record_reinspection(agent, report, observed_at, **fields):
-    response = await post_action(agent, report, "reinspection", observedAt=observed_at, **fields)
-    return read_json(response)
 
 
 async def create_report_with_running_notice(agent):
@@ -97,6 +87,14 @@ async def test_new_notice_needs_a_new_reinspection(agent):
     report = await record_reinspection(agent, await create_report(agent), PAST_TIME)
 
     report = await record_notice(agent, report, LATER_PAST_TIME)
+
+    assert report["reinspection"] is None
+
+
+async def test_reinspection_from_before_the_notice_does_not_count(agent):
+    report = await record_notice(agent, await create_report(agent), LATER_PAST_TIME)
+
+    report = await record_reinspection(agent, report, PAST_TIME)
 
     assert report["reinspection"] is None
 

@@ -66,6 +66,22 @@ async def post_close(agent, report, **fields):
     return await post_action(agent, report, "close", **{"reasonCode": "vehicle_absent", **fields})
 
 
+async def record_notice(agent, report, placed_at):
+    photo_id = await upload_photo(agent, report, "notice")
+    return read_json(
+        await post_action(agent, report, "notice", photoId=photo_id, placedAt=placed_at)
+    )
+
+
+async def record_reinspection(agent, report, observed_at, **fields):
+    response = await post_action(agent, report, "reinspection", observedAt=observed_at, **fields)
+    return read_json(response)
+
+
+async def post_duplicate(agent, report, main_report):
+    return await post_action(agent, report, "duplicate", duplicateOfId=main_report["id"])
+
+
 async def post_hold(client, report, **fields):
     return await post_action(client, report, "hold", **{"reasonCode": "reported_stolen", **fields})
 
