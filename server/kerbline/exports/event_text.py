@@ -48,7 +48,7 @@ PREDICATES = {
 }
 DETAIL_LABELS = {
     "reasonCode": "Reason",
-    "holdReasonCode": "Hold that ended",
+    "holdReasonCode": "Hold at the time",
     "stopState": "Stop",
     "referenceNumber": "Linked report",
     "date": "Planned for",

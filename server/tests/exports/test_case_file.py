@@ -16,7 +16,15 @@ from kerbline.reports.changes import record_change
 from kerbline.reports.models import Report
 from tests.support.report_rows import create_report_with_columns
 from tests.support.reports import create_report, post_offence, put_sheet, read_json
-from tests.support.workflow import post_action, put_drawing, upload_drawing_image, upload_photo
+from tests.support.workflow import (
+    create_report_with_status,
+    post_hold,
+    post_outcome,
+    put_drawing,
+    record_notice,
+    upload_drawing_image,
+    upload_photo,
+)
 
 MULTILINGUAL_TEXT = "Łódź Đường İğde Οδός Πατησίων Вулиця Ґанок"
 CITIZEN_TEXTS = ["Signed Ann", "SR-4711", "Call Bob", "Citizen photo"]
@@ -189,7 +197,15 @@ async def test_photo_of_an_earlier_notice_is_kept(agent):
     report = await create_report(agent)
 
     for placed_at in ("2024-03-01T09:00:00Z", "2024-04-01T09:00:00Z"):
-        photo_id = await upload_photo(agent, report, "notice")
-        read_json(await post_action(agent, report, "notice", photoId=photo_id, placedAt=placed_at))
+        await record_notice(agent, report, placed_at)
 
     assert "File 2" in await read_text(agent, report)
+
+
+async def test_late_collection_names_the_hold_that_was_in_place(agent, approver, operator):
+    report, operation = await create_report_with_status("scheduled", agent, approver, operator)
+    read_json(await post_hold(agent, report))
+
+    read_json(await post_outcome(operator, operation, report))
+
+    assert "Hold at the time: Reported stolen" in await read_text(agent, report)
