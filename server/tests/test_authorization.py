@@ -35,6 +35,7 @@ ROLES_BY_ACCOUNT_ROUTE = {
     "GET /me/deletion-request": EVERY_ROLE,
     "POST /deletion-requests": EVERY_ROLE,
     "POST /area": ADMIN,
+    "GET /area/timezones": ADMIN,
     "POST /area/boundary-import": ADMIN,
 }
 ROLES_BY_AREA_ROUTE = {

@@ -116,7 +116,9 @@ def read_rows(lines: Iterator[str], header: Header) -> Iterator[tuple[int, list[
             line_number = header.line_number + reader.line_num + 1
     except csv.Error as error:
         detail = f"line {line_number} is not valid CSV: {error}"
-        raise InvalidFieldError("file", "invalid_csv", detail) from error
+        raise InvalidFieldError(
+            "file", "invalid_csv", detail, {"lineNumber": line_number}
+        ) from error
 
 
 def parse_row(cells: list[str], header: Header) -> Address | SkipReason:

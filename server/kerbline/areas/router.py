@@ -15,7 +15,9 @@ from kerbline.areas.schemas import (
     AreaUpdateRequest,
     BoundaryPreviewResponse,
     BoundaryRings,
+    TimezoneResponse,
 )
+from kerbline.areas.timezones import list_country_timezones
 from kerbline.auth.dependencies import CurrentUser
 from kerbline.core.errors import VersionConflictError, describe_errors
 from kerbline.core.resources import DatabaseSession
@@ -61,6 +63,13 @@ async def update_area(body: AreaUpdateRequest, context: AdminContext) -> AreaRes
     return await service.serialize_area(context)
 
 
+@router.get("/timezones")
+async def list_timezones(user: CurrentUser) -> list[TimezoneResponse]:
+    """List time zones by country, for an admin with or without an area."""
+    service.check_admin(user)
+    return list_country_timezones()
+
+
 @router.post("/boundary-preview")
 async def preview_boundary(body: BoundaryRings, context: AdminContext) -> BoundaryPreviewResponse:
     """Count the reports that saving this boundary would hide. Saves nothing."""
@@ -82,7 +91,7 @@ async def import_boundary(file: UploadFile, user: CurrentUser) -> BoundaryRings:
 async def replace_addresses(file: UploadFile, context: AdminContext) -> AddressImportResponse:
     """Replace the area's addresses with those of a CSV file.
 
-    Field error codes: invalid_encoding, invalid_csv, missing_columns, no_addresses,
-    addresses_outside_area.
+    Field error codes: invalid_encoding, invalid_csv (with `params.lineNumber`), missing_columns,
+    no_addresses, addresses_outside_area.
     """
     return await import_addresses(context, file.file)

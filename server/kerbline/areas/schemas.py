@@ -39,6 +39,12 @@ AdditionalRings = Annotated[
 ]
 
 
+class TimezoneResponse(Schema):
+    name: str = Field(description="An IANA name, such as Europe/Paris.")
+    country: str
+    region: str | None = Field(description="The part of a country that has several zones.")
+
+
 class BoundaryRings(Schema):
     polygon: Vertices
     additional_rings: AdditionalRings = Field(default=[])

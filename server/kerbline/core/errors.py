@@ -2,12 +2,19 @@ import errno
 from collections.abc import Sequence
 from typing import Any, ClassVar
 
+from pydantic import Field
+
 from kerbline.core.schemas import Schema
 
 
 class FieldError(Schema):
     field: str
     code: str
+    params: dict[str, int | str] = Field(
+        default={},
+        exclude_if=lambda params: not params,
+        description="Values for the message that the user reads, such as `lineNumber`.",
+    )
 
 
 class ErrorResponse(Schema):
@@ -87,8 +94,11 @@ class ValidationFailedError(ApiError):
 
 
 class InvalidFieldError(ValidationFailedError):
-    def __init__(self, field: str, code: str, detail: str) -> None:
-        super().__init__(detail, field_errors=[FieldError(field=field, code=code)])
+    def __init__(
+        self, field: str, code: str, detail: str, params: dict[str, int | str] | None = None
+    ) -> None:
+        field_error = FieldError(field=field, code=code, params=params or {})
+        super().__init__(detail, field_errors=[field_error])
 
 
 class RateLimitExceededError(ApiError):

@@ -37,10 +37,11 @@ LEASE_DURATION = timedelta(seconds=45)
 class FeedError(Exception):
     """`detail` is shown to the admin and logged, so it holds no key and no response body."""
 
-    def __init__(self, code: FeedErrorCode, detail: str) -> None:
+    def __init__(self, code: FeedErrorCode, detail: str, refused_host: str | None = None) -> None:
         super().__init__(detail)
         self.code = code
         self.detail = detail
+        self.refused_host = refused_host
 
 
 @dataclass(frozen=True)
@@ -81,9 +82,8 @@ def is_encrypted_or_local(url: httpx.URL) -> bool:
 
 def check_url(settings: Settings, url: httpx.URL) -> None:
     if url.host not in settings.feed_allowed_hosts:
-        raise FeedError(
-            FeedErrorCode.HOST_NOT_ALLOWED, f"host {url.host!r} is not in FEED_ALLOWED_HOSTS"
-        )
+        detail = f"host {url.host!r} is not in FEED_ALLOWED_HOSTS"
+        raise FeedError(FeedErrorCode.HOST_NOT_ALLOWED, detail, refused_host=url.host)
     if not is_encrypted_or_local(url):
         raise FeedError(FeedErrorCode.HOST_NOT_ALLOWED, f"URL on {url.host} does not use https")
 

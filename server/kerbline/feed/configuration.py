@@ -25,7 +25,7 @@ def parse_base_url(settings: Settings, text: str) -> str:
     try:
         check_url(settings, url)
     except FeedError as error:
-        raise InvalidFieldError("baseUrl", error.code, error.detail) from error
+        raise InvalidFieldError("baseUrl", error.code, error.detail, {"host": url.host}) from error
     return str(url).rstrip("/")
 
 
@@ -113,6 +113,7 @@ def restart_feed(write: AreaWrite, feed: Feed) -> None:
     feed.last_error_at = None
     feed.last_error_code = None
     feed.last_error_detail = None
+    feed.last_error_refused_host = None
 
 
 async def delete_feed(write: AreaWrite) -> None:

@@ -19,7 +19,10 @@ from kerbline.feed.status_updates import build_feed_update_filter
 def serialize_last_error(feed: Feed) -> FeedErrorResponse | None:
     if feed.last_error_code and feed.last_error_detail and feed.last_error_at:
         return FeedErrorResponse(
-            code=feed.last_error_code, detail=feed.last_error_detail, at=feed.last_error_at
+            code=feed.last_error_code,
+            detail=feed.last_error_detail,
+            refused_host=feed.last_error_refused_host,
+            at=feed.last_error_at,
         )
     return None
 
@@ -76,6 +79,8 @@ async def check_connection(context: AreaContext, resources: Resources) -> FeedTe
         elif feed.last_success_at is None:
             return FeedTestResponse(outcome="awaiting_contact")
     except FeedError as error:
-        failure = FeedErrorResponse(code=error.code, detail=error.detail, at=now)
+        failure = FeedErrorResponse(
+            code=error.code, detail=error.detail, refused_host=error.refused_host, at=now
+        )
         return FeedTestResponse(outcome="failed", error=failure)
     return FeedTestResponse(outcome="connected")

@@ -39,6 +39,7 @@ async def record_error(session: AsyncSession, feed: Feed, error: FeedError) -> N
         last_error_at=datetime.now(UTC),
         last_error_code=error.code,
         last_error_detail=error.detail,
+        last_error_refused_host=error.refused_host,
     )
 
 

@@ -81,6 +81,7 @@ class Feed(Base):
     last_error_at: Mapped[datetime | None]
     last_error_code: Mapped[FeedErrorCode | None]
     last_error_detail: Mapped[str | None]
+    last_error_refused_host: Mapped[str | None]
 
     @property
     def is_polled(self) -> bool:

@@ -17,7 +17,10 @@ async def read_feed(context: AdminContext, resources: AppResources) -> FeedRespo
 
 @router.put("/area/feed")
 async def save_feed(body: FeedRequest, write: AdminWrite, resources: AppResources) -> FeedResponse:
-    """Field error codes: `required`, `invalid_url`, `https_required`, `host_not_allowed`."""
+    """Field error codes: `required`, `invalid_url`, `https_required`, `host_not_allowed`.
+
+    The last one has `params.host`.
+    """
     await configuration.save_feed(write, resources.settings, body)
     return await diagnostics.describe_feed(write, resources.settings)
 

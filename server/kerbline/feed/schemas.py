@@ -22,6 +22,7 @@ class FeedRequest(Schema):
 class FeedErrorResponse(Schema):
     code: FeedErrorCode
     detail: str
+    refused_host: str | None = Field(description="A host that FEED_ALLOWED_HOSTS lacks.")
     at: datetime
 
 

@@ -123,8 +123,17 @@ async def test_failed_import_names_its_cause_and_keeps_the_previous_addresses(
 
     response = await put_file(admin, content)
 
-    assert response.json()["fieldErrors"] == [{"field": "file", "code": expected_code}]
+    [error] = response.json()["fieldErrors"]
+    assert (error["field"], error["code"]) == ("file", expected_code)
     assert await get_new_report_address(agent) == "12 Mill Lane"
+
+
+async def test_invalid_csv_names_the_line_of_the_unclosed_quote(admin):
+    rows = 'Quay Street,52.5,-1.5\n"Towpath,52.5,-1.5\nMill Lane,52.5,-1.5\n'
+
+    response = await put_file(admin, HEADER + rows)
+
+    assert response.json()["fieldErrors"][0]["params"] == {"lineNumber": 3}
 
 
 async def test_import_leaves_other_areas_alone(create_area, create_client, admin, agent):

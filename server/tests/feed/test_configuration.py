@@ -71,6 +71,12 @@ async def test_unusable_base_url_is_a_field_error(admin, base_url, expected_code
     assert read_field_error(response) == ("baseUrl", expected_code)
 
 
+async def test_refused_base_url_names_its_host(admin):
+    response = await put_feed(admin, "georeport", baseUrl="https://Other.example:8443/v2")
+
+    assert response.json()["fieldErrors"][0]["params"] == {"host": "other.example"}
+
+
 async def test_omitted_key_is_kept_for_the_same_host(georeport, admin, resources):
     await put_feed_without_keys(admin, "markaspot", f"{BASE_URL}/")
 

@@ -56,6 +56,14 @@ async def test_photo_that_is_not_allowed_is_never_requested(
     assert (await get_feed(admin))["lastError"]["code"] == expected_code
 
 
+async def test_last_error_names_the_refused_host_of_a_photo(fixmystreet, remote, resources, admin):
+    await fixmystreet.create_report(media_url="https://other.example/1.jpg")
+
+    await copy_due_photos(resources)
+
+    assert (await get_feed(admin))["lastError"]["refusedHost"] == "other.example"
+
+
 async def test_redirect_to_another_host_is_not_followed(fixmystreet, remote, resources):
     remote.get(PHOTO_URL).respond(302, headers={"Location": "https://other.example/1.jpg"})
     other_route = remote.get(host="other.example").respond(content=create_image())
