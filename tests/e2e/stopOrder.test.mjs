@@ -2,6 +2,9 @@ import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 
 import { startPreview } from "../support/preview.mjs";
+import { waitUntil } from "../support/waitUntil.js";
+
+const ADDRESSES = ["5 Quarry Close", "88 Alder Road", "9 Market Square"];
 
 let preview;
 
@@ -14,7 +17,7 @@ after(() => preview.stop());
 async function openOperation() {
 	const area = await preview.createTestArea();
 	const reports = [];
-	for (const address of ["5 Quarry Close", "88 Alder Road", "9 Market Square"]) {
+	for (const address of ADDRESSES) {
 		reports.push(await area.createReport({ status: "approved", address }));
 	}
 	await area.createOperation({ reports });
@@ -24,23 +27,31 @@ async function openOperation() {
 	return { page, reportIds: reports.map(({ id }) => id) };
 }
 
-/** The list ignores a press until it has measured its rows and positioned them absolutely. */
-function isRowPositioned(handle) {
-	const getRow = (element) =>
-		getComputedStyle(element).position === "absolute" ? element : getRow(element.parentElement);
-	return getRow(handle).querySelectorAll("[data-testid^=drag-handle]").length === 1;
+/** Runs in the page. Returns the closest ancestor that the list has positioned, if it is one row. */
+function findPositionedRow(handle) {
+	let row = handle;
+	while (getComputedStyle(row).position !== "absolute") row = row.parentElement;
+	return row.querySelectorAll("[data-testid^=drag-handle]").length === 1 && row;
 }
 
+/** Drags a stop upwards, into the position of the stop `targetReportId`. */
 async function dragStop(page, reportId, targetReportId) {
-	const findHandle = (id) => page.getByTestId(`drag-handle-${id}`).filter({ visible: true });
-	await findHandle(reportId).hover();
-	await page.waitForFunction(isRowPositioned, await findHandle(reportId).elementHandle());
-	const target = await findHandle(targetReportId).boundingBox();
+	const [handle, targetHandle] = [reportId, targetReportId].map((id) =>
+		page.getByTestId(`drag-handle-${id}`).filter({ visible: true }),
+	);
+	await handle.hover();
+	// The list ignores a press until it has measured its rows.
+	const row = await page.waitForFunction(findPositionedRow, await handle.elementHandle());
+	const target = await targetHandle.boundingBox();
+
 	await page.mouse.down();
-	// The list activates the drag in an animation frame after the press.
-	await page.waitForTimeout(500);
+	// The list raises the row above the others when the drag activates.
+	await page.waitForFunction(
+		([element, rowCount]) => getComputedStyle(element).zIndex > rowCount,
+		[row, ADDRESSES.length],
+	);
 	await page.mouse.move(target.x + target.width / 2, target.y + target.height / 4, { steps: 20 });
-	await page.waitForTimeout(500);
+	await waitUntil(async () => (await targetHandle.boundingBox()).y > target.y + target.height);
 	await page.mouse.up();
 }
 

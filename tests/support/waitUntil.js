@@ -1,10 +1,10 @@
-import { setTimeout } from "node:timers/promises";
+const { setTimeout } = require("node:timers/promises");
 
 const TIMEOUT_MS = 30_000;
 const INTERVAL_MS = 20;
 
 /** Resolves with the first truthy result of `getResult`. */
-export async function waitUntil(getResult) {
+async function waitUntil(getResult) {
 	const deadline = Date.now() + TIMEOUT_MS;
 	while (Date.now() < deadline) {
 		const result = await getResult();
@@ -13,3 +13,5 @@ export async function waitUntil(getResult) {
 	}
 	throw new Error(`condition is still false after ${TIMEOUT_MS} ms: ${getResult}`);
 }
+
+module.exports = { waitUntil };
