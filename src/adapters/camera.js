@@ -1,9 +1,13 @@
 import { Camera, CameraView } from "expo-camera";
 import { useImperativeHandle, useRef } from "react";
+import { Platform } from "react-native";
 
 import { createPermission } from "./permissions";
 
-function Viewfinder({ ref, mode, isTorchOn, isMuted, onReady, style }) {
+// A 30 s video is then about 15 MB, which a weak mobile connection can still upload.
+const VIDEO_BITS_PER_SECOND = 4_000_000;
+
+function Viewfinder({ ref, mode, isTorchOn, isMuted, onReady, onError, style }) {
 	const cameraView = useRef(null);
 
 	useImperativeHandle(ref, () => ({
@@ -20,17 +24,20 @@ function Viewfinder({ ref, mode, isTorchOn, isMuted, onReady, style }) {
 		stopRecording: () => cameraView.current?.stopRecording(),
 	}));
 
-	// iOS calls onCameraReady once per view, so the key makes it follow each change of mode.
+	// iOS calls onCameraReady once per view, so each mode needs a new view. Android calls it for each
+	// mode, and destroying the old view there can unbind the camera from its replacement.
 	return (
 		<CameraView
-			key={mode}
+			key={Platform.OS === "ios" ? mode : undefined}
 			ref={cameraView}
 			mode={mode === "video" ? "video" : "picture"}
 			enableTorch={isTorchOn}
 			mute={isMuted}
 			videoQuality="720p"
+			videoBitrate={VIDEO_BITS_PER_SECOND}
 			responsiveOrientationWhenOrientationLocked
 			onCameraReady={onReady}
+			onMountError={onError}
 			style={style}
 		/>
 	);

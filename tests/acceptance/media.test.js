@@ -97,8 +97,9 @@ test("a denied camera offers the gallery", async () => {
 	const { device, waitForReport } = await startInspection();
 	device.setPermission("camera", "denied");
 	await openCamera();
+	await screen.findByText(/You can still add photos from the gallery/);
 
-	await pressLabel("Choose from gallery");
+	await pressLabel("Gallery");
 
 	await waitForReport({ media: [INSPECTION_PHOTO] });
 });

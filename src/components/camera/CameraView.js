@@ -1,12 +1,12 @@
 import { StatusBar } from "expo-status-bar";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppearance } from "../../context/AppearanceContext";
 import { useAdapters } from "../../context/ServicesContext";
 import { MAX_VIDEO_SECONDS } from "../../domain/media";
-import { useViewfinder } from "../../hooks/media/useViewfinder";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { radii, spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
@@ -15,6 +15,9 @@ import { IconButton } from "../IconButton";
 import { Row } from "../layout/Row";
 import { CameraModeSwitch } from "./CameraModeSwitch";
 import { ShutterButton } from "./ShutterButton";
+
+const START_FAILURE_MESSAGE =
+	"The camera couldn't start. Close it and try again, or add photos from the gallery.";
 
 function getCaption({ mode, status, remainingSeconds }) {
 	if (status === "recording") return `${remainingSeconds} s left`;
@@ -34,17 +37,20 @@ function CameraMessage({ icon, message, children }) {
 	);
 }
 
-export function CameraView({ capture, onClose }) {
+/** `viewfinder` comes from `useViewfinder(viewfinderRef, capture)`. */
+export function CameraView({ viewfinder, viewfinderRef, capture, onClose }) {
 	const { colors } = useAppearance();
 	const { camera, linking } = useAdapters();
 	const { top, bottom } = useSafeAreaInsets();
-	const viewfinderRef = useRef(null);
-	const viewfinder = useViewfinder(viewfinderRef, capture);
 	const [isTorchOn, setIsTorchOn] = useState(false);
 	const [addedCount, setAddedCount] = useState(0);
-	const { mode, status, isMuted } = viewfinder;
+	const { mode, status, isRunning, isMuted } = viewfinder;
 	const isRecording = status === "recording";
 	const isCapturing = isRecording || status === "shooting";
+	const addedText = addedCount > 0 ? `${addedCount} added` : "";
+	const errorMessage = status === "failed" ? START_FAILURE_MESSAGE : capture.errorMessage;
+	useAnnouncement(addedText);
+	useAnnouncement(status === "failed" && START_FAILURE_MESSAGE);
 
 	async function captureMedia() {
 		if (!(await viewfinder.captureMedia())) return;
@@ -77,19 +83,17 @@ export function CameraView({ capture, onClose }) {
 				/>
 			</Row>
 			<View style={styles.frame}>
-				{/* The key restarts the camera for each mode, so that it reports when it is ready. */}
 				<camera.Viewfinder
-					key={mode}
 					ref={viewfinderRef}
 					mode={mode}
-					isTorchOn={isTorchOn}
+					// iOS applies the torch when the prop changes, and only a running camera keeps it on.
+					isTorchOn={isTorchOn && isRunning}
 					isMuted={isMuted}
 					onReady={viewfinder.markReady}
+					onError={viewfinder.markFailed}
 					style={StyleSheet.absoluteFill}
 				/>
-				{capture.errorMessage && (
-					<CameraMessage icon="alert-circle" message={capture.errorMessage} />
-				)}
+				{errorMessage && <CameraMessage icon="alert-circle" message={errorMessage} />}
 				{mode === "video" && isMuted && !isRecording && (
 					<CameraMessage icon="mic-off" message="The microphone is off, so videos have no sound.">
 						<IconButton
@@ -106,13 +110,13 @@ export function CameraView({ capture, onClose }) {
 					<CameraModeSwitch mode={mode} isDisabled={isCapturing} onChange={viewfinder.selectMode} />
 				)}
 				<Row gap="md">
-					<AppText aria-live="polite" variant="rowTitle" color="onMedia" style={styles.fill}>
-						{addedCount > 0 ? `${addedCount} added` : ""}
+					<AppText variant="rowTitle" color="onMedia" style={styles.fill}>
+						{addedText}
 					</AppText>
 					<ShutterButton
 						mode={mode}
 						isRecording={isRecording}
-						isDisabled={status === "starting" || status === "shooting"}
+						isDisabled={!isRunning || status === "shooting"}
 						onPress={isRecording ? viewfinder.stopRecording : captureMedia}
 					/>
 					<View style={styles.end}>

@@ -1,10 +1,11 @@
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
 import { useAppearance } from "../../context/AppearanceContext";
+import { useCameraLauncher } from "../../hooks/media/useCameraLauncher";
 import { radii, spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
+import { CameraDeniedCallout } from "../camera/CameraDeniedCallout";
 import { CameraModal } from "../camera/CameraModal";
 import { Icon } from "../Icon";
 import { Row } from "../layout/Row";
@@ -33,17 +34,12 @@ function SourceButton({ label, icon, tone, isBusy, onPress }) {
 
 /** The Camera and Gallery buttons of a media field. `capture` comes from `useMediaCapture`. */
 export function CaptureButtons({ capture, hasError }) {
-	const [isCameraOpen, setIsCameraOpen] = useState(false);
+	const { status, openCamera, closeCamera } = useCameraLauncher();
 	const tone = hasError ? "error" : "accent";
 	return (
 		<>
 			<Row wraps style={styles.row}>
-				<SourceButton
-					label="Camera"
-					icon="camera-outline"
-					tone={tone}
-					onPress={() => setIsCameraOpen(true)}
-				/>
+				<SourceButton label="Camera" icon="camera-outline" tone={tone} onPress={openCamera} />
 				<SourceButton
 					label="Gallery"
 					icon="images-outline"
@@ -52,7 +48,8 @@ export function CaptureButtons({ capture, hasError }) {
 					onPress={capture.addFromGallery}
 				/>
 			</Row>
-			{isCameraOpen && <CameraModal capture={capture} onClose={() => setIsCameraOpen(false)} />}
+			{status === "denied" && <CameraDeniedCallout />}
+			{status === "open" && <CameraModal capture={capture} onClose={closeCamera} />}
 		</>
 	);
 }

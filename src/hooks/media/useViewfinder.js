@@ -1,13 +1,15 @@
 import { useEffect, useState } from "react";
+import { AppState } from "react-native";
 
 import { useAdapters } from "../../context/ServicesContext";
 import { MAX_VIDEO_SECONDS } from "../../domain/media";
 
 const COUNTDOWN_INTERVAL_MS = 250;
+const NOT_READY_STATUSES = ["starting", "failed"];
 
 /**
  * Operates the viewfinder in `viewfinderRef` and hands its shots to `capture` (`useMediaCapture`).
- * `status` is "starting", "ready", "shooting" or "recording".
+ * `status` is "starting", "failed", "ready", "shooting" or "recording".
  */
 export function useViewfinder(viewfinderRef, capture) {
 	const { camera, haptics } = useAdapters();
@@ -25,6 +27,15 @@ export function useViewfinder(viewfinderRef, capture) {
 		);
 		return () => clearInterval(timer);
 	}, [status]);
+
+	// The system takes the camera from an app in the background, which can spoil an open recording.
+	useEffect(() => {
+		if (status !== "recording") return undefined;
+		const subscription = AppState.addEventListener("change", (appState) => {
+			if (appState !== "active") viewfinderRef.current.stopRecording();
+		});
+		return () => subscription.remove();
+	}, [status, viewfinderRef]);
 
 	async function selectMode(nextMode) {
 		if (nextMode === mode) return;
@@ -55,11 +66,14 @@ export function useViewfinder(viewfinderRef, capture) {
 	return {
 		mode,
 		status,
+		isRunning: !NOT_READY_STATUSES.includes(status),
 		isMuted,
 		remainingSeconds,
 		selectMode,
 		captureMedia,
-		markReady: () => setStatus((current) => (current === "starting" ? "ready" : current)),
+		markReady: () =>
+			setStatus((current) => (NOT_READY_STATUSES.includes(current) ? "ready" : current)),
+		markFailed: () => setStatus((current) => (current === "starting" ? "failed" : current)),
 		stopRecording: () => viewfinderRef.current.stopRecording(),
 	};
 }
