@@ -4,6 +4,7 @@ import NativeMapView, {
 	Polygon as NativePolygon,
 	Polyline as NativePolyline,
 } from "react-native-maps";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { createMapStyle } from "../theme/mapStyle";
 
@@ -38,6 +39,7 @@ function MapView({
 	const nativeMap = useRef(null);
 	const isReady = useRef(false);
 	const requestedRegion = useRef(null);
+	const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
 	const mapStyle = useMemo(() => createMapStyle(isDark), [isDark]);
 
 	// Android ignores a camera command that arrives before the map is ready.
@@ -45,7 +47,7 @@ function MapView({
 		if (isReady.current && requestedRegion.current) {
 			const region = toNativeRegion(requestedRegion.current);
 			requestedRegion.current = null;
-			nativeMap.current?.animateToRegion(region, ANIMATION_DURATION_MS);
+			nativeMap.current?.animateToRegion(region, durationMs);
 		}
 	}
 

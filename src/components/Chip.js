@@ -23,7 +23,7 @@ export function Chip({ label, icon, isSelected = false, role = "radio", onPress 
 		>
 			<View style={[styles.chip, surface]}>
 				{icon && <Icon name={icon} size={15} color={color} />}
-				<AppText variant="secondaryStrong" color={color}>
+				<AppText variant="secondaryStrong" color={color} style={styles.label}>
 					{label}
 				</AppText>
 			</View>
@@ -32,7 +32,13 @@ export function Chip({ label, icon, isSelected = false, role = "radio", onPress 
 }
 
 const styles = StyleSheet.create({
-	target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+	target: {
+		minWidth: MIN_TOUCH_SIZE,
+		maxWidth: "100%",
+		minHeight: MIN_TOUCH_SIZE,
+		justifyContent: "center",
+	},
+	label: { flexShrink: 1 },
 	chip: {
 		flexDirection: "row",
 		alignItems: "center",

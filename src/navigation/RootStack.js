@@ -1,6 +1,7 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { useAppearance } from "../context/AppearanceContext";
 import { useSession } from "../context/SessionContext";
@@ -52,6 +53,7 @@ function getRoutes(user) {
 export function RootStack() {
 	const { user } = useSession();
 	const { colors, isDark } = useAppearance();
+	const animation = useReducedMotion() ? "fade" : "default";
 	const navigationRef = useNavigationContainerRef();
 	const [isReady, setIsReady] = useState(false);
 	const { link, clearLink } = useAccountLink();
@@ -69,7 +71,7 @@ export function RootStack() {
 			theme={createNavigationTheme(colors, isDark)}
 			documentTitle={{ enabled: false }}
 		>
-			<Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+			<Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
 				{Object.entries({ ...getRoutes(user), ...PUBLIC_ROUTES }).map(([name, component]) => (
 					<Stack.Screen key={name} name={name} component={component} />
 				))}

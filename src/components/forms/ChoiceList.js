@@ -19,6 +19,7 @@ export function ChoiceList({ options, value, onChange, ...fieldProps }) {
 						<SelectionCard
 							key={optionValue}
 							label={label}
+							accessibilityHint={description}
 							isSelected={isSelected}
 							hasError={Boolean(fieldProps.error)}
 							onPress={() => onChange(optionValue)}

@@ -10,7 +10,7 @@ import { InputButton } from "./InputButton";
 
 /** A single choice through the platform's picker. `value` is always one of `options`. */
 export function SelectField({ options, value, onChange, ...fieldProps }) {
-	const { colors } = useAppearance();
+	const { colors, isDark } = useAppearance();
 	const [isWheelOpen, setIsWheelOpen] = useState(false);
 	const { label, error } = fieldProps;
 	const hasWheel = Platform.OS === "ios";
@@ -21,6 +21,7 @@ export function SelectField({ options, value, onChange, ...fieldProps }) {
 			prompt={label}
 			selectedValue={value}
 			onValueChange={(selectedValue) => onChange(selectedValue)}
+			themeVariant={isDark ? "dark" : "light"}
 			itemStyle={{ color: colors.text }}
 			style={hasWheel ? undefined : styles.overlay}
 		>

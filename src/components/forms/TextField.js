@@ -35,7 +35,7 @@ export function TextField({
 				<TextInput
 					aria-label={label}
 					aria-invalid={Boolean(error)}
-					accessibilityHint={error}
+					accessibilityHint={error || hint}
 					value={value ?? ""}
 					multiline={multiline}
 					maxLength={multiline ? MAX_TEXT_LENGTH : MAX_SHORT_TEXT_LENGTH}
