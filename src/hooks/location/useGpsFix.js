@@ -14,12 +14,8 @@ export function useGpsFix() {
 	const [fix, setFix] = useState({ status: "locating", position: null });
 
 	useEffect(() => {
-		// A dismissed prompt leaves the permission undetermined, and the user needs the map then too.
-		if (permission !== "undetermined") return;
-		requestPermission().then((answer) => {
-			if (answer === "undetermined") setFix({ status: "denied", position: null });
-		});
-	}, [permission, requestPermission, attemptCount]);
+		if (permission === "undetermined") requestPermission();
+	}, [permission, requestPermission]);
 
 	useEffect(() => {
 		if (permission !== "granted") return undefined;
