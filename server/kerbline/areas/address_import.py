@@ -1,5 +1,5 @@
 import asyncio
-from typing import BinaryIO
+import io
 
 from sqlalchemy import JSON, Double, Text, column, delete, func, insert, literal, select
 
@@ -15,9 +15,11 @@ from kerbline.core.errors import InvalidFieldError
 BATCH_SIZE = 5_000
 
 
-async def import_addresses(context: AreaContext, file: BinaryIO) -> AddressImportResponse:
+async def import_addresses(context: AreaContext, content: bytes) -> AddressImportResponse:
     """Replace the area's addresses. The file is parsed and checked before the area is locked."""
-    result = await asyncio.to_thread(parse_address_file, file)
+    # Parsed from memory: a thread that reads from disk releases and retakes the GIL so often that
+    # the interpreter never forces a switch, which starves the event loop.
+    result = await asyncio.to_thread(parse_address_file, io.BytesIO(content))
     await check_overlap(context, result.addresses)
     await replace_addresses(await begin_area_write(context), result.addresses)
     return AddressImportResponse(

@@ -94,4 +94,4 @@ async def replace_addresses(file: UploadFile, context: AdminContext) -> AddressI
     Field error codes: invalid_encoding, invalid_csv (with `params.lineNumber`), missing_columns,
     no_addresses, addresses_outside_area.
     """
-    return await import_addresses(context, file.file)
+    return await import_addresses(context, await file.read())
