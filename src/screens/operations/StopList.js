@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import Sortable from "react-native-sortables";
 
@@ -17,6 +18,7 @@ const getStopKey = (stop) => stop.reportId;
 export function StopList({ stops, scrollRef, onPress, onReorder }) {
 	const { colors } = useAppearance();
 	const { haptics } = useAdapters();
+	const isFocused = useIsFocused();
 	const isSortable = Boolean(onReorder) && stops.filter(isStopPending).length > 1;
 
 	// A screen reader reorders with Move up and Move down, which pressing the row offers.
@@ -38,6 +40,9 @@ export function StopList({ stops, scrollRef, onPress, onReorder }) {
 	return (
 		<Card isFlush style={{ backgroundColor: colors.outline }}>
 			<Sortable.Grid
+				// With gesture-handler 2 on iOS, a drag sticks after another screen has covered this one.
+				// https://github.com/MatiPl01/react-native-sortables/issues/349
+				key={isFocused ? "focused" : "blurred"}
 				customHandle
 				data={stops}
 				keyExtractor={getStopKey}
