@@ -6,6 +6,7 @@ import { Button } from "../../components/Button";
 import { LocationDeniedSheet } from "../../components/maps/LocationDeniedSheet";
 import { optimizeStopOrder } from "../../domain/stopOrder";
 import { useLocateAction } from "../../hooks/location/useLocateAction";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { formatDistance } from "../../messages/format";
 
 // Distances are shown to the nearest 10 m.
@@ -17,6 +18,7 @@ const listIds = (reports) => reports.map(({ id }) => id);
 export function ShortestOrderButton({ stops, onReorder }) {
 	const reports = stops.map(({ report }) => report).filter(Boolean);
 	const [result, setResult] = useState(null);
+	useAnnouncement(result?.message);
 
 	function reorderFrom(position) {
 		const { stops: orderedReports, savedMetres } = optimizeStopOrder(position, reports);

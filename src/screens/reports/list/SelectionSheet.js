@@ -11,6 +11,7 @@ import { ReportSummary } from "../../../components/reports/ReportSummary";
 import { useAppearance } from "../../../context/AppearanceContext";
 import { useDirections } from "../../../hooks/location/useDirections";
 import { useDistanceText } from "../../../hooks/location/useLocation";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { formatAge, joinParts } from "../../../messages/format";
 import { formatVehicleName } from "../../../messages/vehicle";
 import { radii, spacing } from "../../../theme/metrics";
@@ -29,12 +30,12 @@ function SheetHandle() {
 	return <View style={[styles.handle, { backgroundColor: colors.tones.neutral.outline }]} />;
 }
 
-function SelectedReport({ report, onOpen }) {
+function SelectedReport({ report, onOpen, onClose }) {
 	const openDirections = useDirections();
 	const distance = useDistanceText(report);
 	const details = joinParts(formatVehicleName(report.sheet), formatAge(report.createdAt), distance);
 	return (
-		<BottomSheetView style={styles.content}>
+		<BottomSheetView onAccessibilityEscape={onClose} style={styles.content}>
 			<ReportSummary report={report} details={details} />
 			<ButtonRow>
 				<Button
@@ -65,7 +66,9 @@ function useAndroidBack(onBack) {
 /** Shows the map's selected report, or lists the `reports` that share one spot. */
 export function SelectionSheet({ reports, onOpen, onClose }) {
 	const isList = reports.length > 1;
+	const listTitle = `${reports.length} reports at this spot`;
 	useAndroidBack(onClose);
+	useAnnouncement(isList ? listTitle : `${reports[0].address} selected`);
 
 	return (
 		<BottomSheet
@@ -83,16 +86,17 @@ export function SelectionSheet({ reports, onOpen, onClose }) {
 			{isList ? (
 				<BottomSheetFlatList
 					data={reports}
+					onAccessibilityEscape={onClose}
 					contentContainerStyle={styles.content}
 					ListHeaderComponent={
 						<AppText role="heading" variant="subheading">
-							{reports.length} reports at this spot
+							{listTitle}
 						</AppText>
 					}
 					renderItem={({ item }) => <ReportCard report={item} onPress={onOpen} />}
 				/>
 			) : (
-				<SelectedReport report={reports[0]} onOpen={onOpen} />
+				<SelectedReport report={reports[0]} onOpen={onOpen} onClose={onClose} />
 			)}
 		</BottomSheet>
 	);
