@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/feedback/EmptyState";
 import { useSession } from "../../../context/SessionContext";
@@ -7,11 +9,12 @@ const EMPTY_AREA_MESSAGES = {
 	agent: "Residents' reports appear here as they arrive. Tap + to add a vehicle that you found.",
 	approver: "Reports from residents and agents appear here as they arrive.",
 	operator: "Vehicles appear here once they are approved for collection.",
-	admin: "Invite your team and connect the public feed under Admin.",
+	admin: "Invite your team and connect the public feed to get started.",
 };
 
 /** Says why the list has no rows. */
 export function EmptyReportList({ criteria: { query, filter }, onClearCriteria }) {
+	const navigation = useNavigation();
 	const { user } = useSession();
 	if (!query.trim() && filter === "all") {
 		return (
@@ -19,7 +22,11 @@ export function EmptyReportList({ criteria: { query, filter }, onClearCriteria }
 				icon="car-outline"
 				title="No reports in your area"
 				message={EMPTY_AREA_MESSAGES[user.role]}
-			/>
+			>
+				{user.role === "admin" && (
+					<Button label="Set up your area" onPress={() => navigation.navigate("Admin")} />
+				)}
+			</EmptyState>
 		);
 	}
 	const scope = filter === "all" ? "" : ` under ${FILTER_OPTIONS[filter].label}`;
