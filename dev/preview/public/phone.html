@@ -24,7 +24,7 @@
 			#root * {
 				scrollbar-width: none;
 			}
-			#root :is(input, textarea) {
+			body :is(input, textarea) {
 				outline: none;
 			}
 
