@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from sqlalchemy import ColumnElement, and_, select
 
 from kerbline.areas.context import AreaContext
-from kerbline.core.errors import ApiError
+from kerbline.core.errors import ApiError, FieldError
 from kerbline.core.geo import compute_bounding_box, compute_distance_metres
 from kerbline.inspections.models import VehicleSheet
 from kerbline.reports.identifiers import compute_plate_key
@@ -27,6 +27,12 @@ NEARBY_RADIUS_METRES = 50
 class PlateHeldError(ApiError):
     status_code = 409
     code = "plate_held"
+
+    def __init__(self, plate: str) -> None:
+        field_error = FieldError(field="plate", code=self.code, params={"plate": plate})
+        super().__init__(
+            "another open report with the same plate has a hold", field_errors=[field_error]
+        )
 
 
 async def list_nearby_reports(
@@ -76,8 +82,8 @@ async def list_open_reports_with_same_plate(
 async def check_plates_not_held(context: AreaContext, reports: list[Report]) -> None:
     """A hold protects the vehicle, so it also blocks the vehicle's other reports."""
     for match in await list_open_reports_with_same_plate(context, reports):
-        if match.hold and match not in reports:
-            raise PlateHeldError("another open report with the same plate has a hold")
+        if match.hold and match not in reports and match.sheet and match.sheet.plate:
+            raise PlateHeldError(match.sheet.plate)
 
 
 async def find_related_reports(

@@ -64,3 +64,12 @@ async def test_reformatting_the_plate_does_not_renew_a_released_hold(agent, appr
     read_json(await put_sheet(agent, held_report, plate="BD62LNW", version=1))
 
     assert (await get_report(agent, other_report))["hold"] is None
+
+
+async def test_plate_held_error_names_the_plate(agent, approver):
+    read_json(await post_hold(agent, await create_inspected_report(agent, plate="BD62-LNW")))
+    report = await create_submitted_report(agent, plate="BD62-LNW")
+
+    response = await post_decision(approver, report)
+
+    assert response.json()["fieldErrors"][0]["params"] == {"plate": "BD62-LNW"}
