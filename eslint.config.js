@@ -72,6 +72,8 @@ const UNAVAILABLE_PROPERTIES = [
 		"supportedValuesOf",
 	].map((property) => ({ object: "Intl", property })),
 	{ object: "crypto" },
+	{ object: "Array", property: "fromAsync" },
+	{ property: "groupBy" },
 	{ property: "throwIfAborted" },
 	{ property: "toSorted" },
 ].map((restriction) => ({ ...restriction, message: "React Native on Hermes may lack it." }));
