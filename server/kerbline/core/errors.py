@@ -1,6 +1,7 @@
 import errno
 from collections.abc import Sequence
 from typing import Any, ClassVar
+from uuid import UUID
 
 from pydantic import Field
 
@@ -99,6 +100,11 @@ class InvalidFieldError(ValidationFailedError):
     ) -> None:
         field_error = FieldError(field=field, code=code, params=params or {})
         super().__init__(detail, field_errors=[field_error])
+
+
+class IdInUseError(InvalidFieldError):
+    def __init__(self, record_id: UUID) -> None:
+        super().__init__("id", "already_used", f"id {record_id} is already in use")
 
 
 class RateLimitExceededError(ApiError):

@@ -14,12 +14,11 @@ from kerbline.core.errors import (
 )
 from kerbline.history.models import EventType
 from kerbline.inspections.schemas import DecisionRequest
-from kerbline.media.models import MediaPurpose
 from kerbline.reports.changes import change_status, check_not_held, check_status
 from kerbline.reports.models import EDITABLE_STATUSES, Report, ReportStatus
 from kerbline.reports.related_reports import check_plates_not_held
 from kerbline.reports.values import Approval
-from kerbline.reports.visibility import serialize_report
+from kerbline.reports.visibility import list_sheet_photo_ids, serialize_report
 
 
 class IncompleteReportError(ApiError):
@@ -39,7 +38,7 @@ def list_missing_fields(report: Report) -> list[str]:
         "make": sheet and sheet.make,
         "model": sheet and sheet.model,
         "condition": sheet and sheet.condition,
-        "photos": report.list_photos(MediaPurpose.INSPECTION),
+        "photos": list_sheet_photo_ids(report.media),
         "offences": report.offences,
     }
     return [field for field, is_present in is_present_by_field.items() if not is_present]

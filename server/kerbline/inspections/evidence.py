@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from kerbline.areas.context import AreaWrite
-from kerbline.core.errors import InvalidFieldError, NotFoundError, VersionConflictError
+from kerbline.core.errors import IdInUseError, NotFoundError, VersionConflictError
 from kerbline.core.schemas import Schema
 from kerbline.history.models import EventType
 from kerbline.history.service import compute_diff
@@ -17,11 +17,10 @@ from kerbline.inspections.schemas import (
     SavedSheetResponse,
     SheetFields,
     SheetRequest,
-    SheetResponse,
 )
 from kerbline.reports.changes import change_status, check_status, record_change
 from kerbline.reports.models import EDITABLE_STATUSES, Report, ReportStatus
-from kerbline.reports.visibility import list_sheet_photo_ids, serialize_sheet
+from kerbline.reports.visibility import serialize_sheet
 
 
 def copy_fields(request: Schema, fields_type: type[Schema], record: object) -> None:
@@ -39,7 +38,8 @@ async def save_sheet(write: AreaWrite, report: Report, request: SheetRequest) ->
     check_status(report, EDITABLE_STATUSES)
     sheet = report.sheet or VehicleSheet(report_id=report.id, version=0)
     if request.version != sheet.version:
-        raise VersionConflictError(request.version, serialize_sheet(report))
+        current = serialize_sheet(report, sheet) if report.sheet else None
+        raise VersionConflictError(request.version, current)
 
     previous = SheetFields.model_validate(sheet) if report.sheet else None
     copy_fields(request, SheetFields, sheet)
@@ -51,8 +51,7 @@ async def save_sheet(write: AreaWrite, report: Report, request: SheetRequest) ->
         record_change(write, report, EventType.SHEET_SAVED, diff=diff)
         mark_inspected_if_ready(write, report)
 
-    response = SheetResponse.model_validate(sheet)
-    response.photo_ids = list_sheet_photo_ids(report)
+    response = serialize_sheet(report, sheet)
     return SavedSheetResponse(**dict(response), report_version=report.version)
 
 
@@ -67,7 +66,7 @@ async def add_offence(
     check_status(report, EDITABLE_STATUSES)
     if existing := await write.session.get(Offence, request.id):
         if existing.report_id != report.id:
-            raise InvalidFieldError("id", "already_used", f"id {request.id} is already in use")
+            raise IdInUseError(request.id)
         raise VersionConflictError(0, OffenceResponse.model_validate(existing))
 
     offence = Offence(

@@ -39,10 +39,10 @@ VERSIONED_WRITE_ERRORS = describe_errors(VersionConflictError, InvalidStatusErro
 
 @router.get("/sheet")
 async def read_sheet(report_id: UUID, context: MemberContext) -> SheetResponse:
-    sheet = serialize_sheet(await get_report(context, report_id))
-    if sheet is None:
+    report = await get_report(context, report_id)
+    if report.sheet is None:
         raise NotFoundError(f"report {report_id} has no sheet")
-    return sheet
+    return serialize_sheet(report, report.sheet)
 
 
 @router.post("/offences", status_code=201, responses=VERSIONED_WRITE_ERRORS)

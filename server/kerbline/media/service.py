@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from kerbline.areas.context import ActorRole, AreaContext, AreaWrite
-from kerbline.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from kerbline.core.errors import ForbiddenError, IdInUseError, InvalidFieldError, NotFoundError
 from kerbline.history.models import EventType
 from kerbline.media.models import Media, MediaKind, MediaPurpose
 from kerbline.media.schemas import MediaRemoval, MediaResponse, SavedMediaResponse, UploadRequest
@@ -92,7 +92,7 @@ async def find_previous_upload(context: AreaContext, request: UploadRequest) -> 
     media = await context.session.get(Media, request.id) if request.id else None
     expected = (request.report_id, request.kind, request.purpose)
     if media and (media.report_id, media.kind, media.purpose) != expected:
-        raise InvalidFieldError("id", "already_used", f"id {request.id} is already in use")
+        raise IdInUseError(media.id)
     return media
 
 

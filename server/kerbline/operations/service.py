@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from kerbline.areas.context import AreaContext, AreaWrite
 from kerbline.core.errors import (
+    IdInUseError,
     InvalidFieldError,
     InvalidStatusError,
     NotFoundError,
@@ -96,7 +97,7 @@ async def replace_stops(write: AreaWrite, operation: Operation, report_ids: list
 async def create_operation(write: AreaWrite, request: OperationCreateRequest) -> Operation:
     if existing := await write.session.get(Operation, request.id):
         if existing.area_id != write.area_id:
-            raise InvalidFieldError("id", "already_used", f"id {request.id} is already in use")
+            raise IdInUseError(request.id)
         raise VersionConflictError(0, OperationResponse.model_validate(existing))
 
     operation = Operation(

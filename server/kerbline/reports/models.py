@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kerbline.core.database import Base, PydanticJson
 from kerbline.inspections.models import DamageDrawing, Offence, VehicleSheet
-from kerbline.media.models import Media, MediaKind, MediaPurpose
+from kerbline.media.models import Media
 from kerbline.reports.values import (
     Approval,
     Closure,
@@ -103,13 +103,6 @@ class Report(Base):
     media: Mapped[list[Media]] = relationship(
         lazy="selectin", order_by=Media.created_at, cascade="all, delete-orphan"
     )
-
-    def list_photos(self, purpose: MediaPurpose) -> list[Media]:
-        return [
-            media
-            for media in self.media
-            if media.kind == MediaKind.PHOTO and media.purpose == purpose
-        ]
 
 
 class SearchDocument(Base):

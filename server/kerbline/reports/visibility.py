@@ -1,6 +1,8 @@
 """Which reports, and which parts of a report, each role may read."""
 
+from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, or_, select
@@ -8,13 +10,17 @@ from sqlalchemy.orm import joinedload
 
 from kerbline.areas.context import ActorRole, AreaContext
 from kerbline.core.errors import NotFoundError
+from kerbline.inspections.models import VehicleSheet
 from kerbline.inspections.schemas import SheetResponse
-from kerbline.media.models import MediaKind, MediaPurpose
+from kerbline.media.models import Media, MediaKind, MediaPurpose
+from kerbline.media.schemas import MediaResponse
 from kerbline.operations.models import Operation, OperationStop
 from kerbline.reports.models import OPERATOR_STATUSES, Report
 from kerbline.reports.schemas import ReportResponse
 
 RETENTION_PERIOD = timedelta(days=30)
+
+MediaT = TypeVar("MediaT", Media, MediaResponse)
 
 
 def build_retention_filter(model: type[Report] | type[Operation]) -> ColumnElement[bool]:
@@ -58,15 +64,17 @@ async def get_stop_report(context: AreaContext, report_id: UUID) -> Report:
     return report
 
 
-def list_sheet_photo_ids(report: Report) -> list[UUID]:
-    return [photo.id for photo in report.list_photos(MediaPurpose.INSPECTION)]
+def list_photos(media: Iterable[MediaT], purpose: MediaPurpose) -> list[MediaT]:
+    return [item for item in media if item.kind == MediaKind.PHOTO and item.purpose == purpose]
 
 
-def serialize_sheet(report: Report) -> SheetResponse | None:
-    if report.sheet is None:
-        return None
-    response = SheetResponse.model_validate(report.sheet)
-    response.photo_ids = list_sheet_photo_ids(report)
+def list_sheet_photo_ids(media: Iterable[MediaT]) -> list[UUID]:
+    return [photo.id for photo in list_photos(media, MediaPurpose.INSPECTION)]
+
+
+def serialize_sheet(report: Report, sheet: VehicleSheet) -> SheetResponse:
+    response = SheetResponse.model_validate(sheet)
+    response.photo_ids = list_sheet_photo_ids(report.media)
     return response
 
 
@@ -76,11 +84,8 @@ def serialize_report(context: AreaContext, report: Report) -> ReportResponse:
 
 def complete_response(context: AreaContext, response: ReportResponse) -> ReportResponse:
     """Finish every response that holds a report. Operators never receive citizen content."""
-    photos = [item for item in response.media if item.kind == MediaKind.PHOTO]
     if response.sheet:
-        response.sheet.photo_ids = [
-            photo.id for photo in photos if photo.purpose == MediaPurpose.INSPECTION
-        ]
+        response.sheet.photo_ids = list_sheet_photo_ids(response.media)
     if context.actor_role == ActorRole.OPERATOR:
         response.citizen_description = None
         # The external id leads to the public page, which can show the citizen's name.
@@ -88,6 +93,6 @@ def complete_response(context: AreaContext, response: ReportResponse) -> ReportR
         response.media = [item for item in response.media if item.purpose != MediaPurpose.CITIZEN]
     else:
         response.citizen_photo_urls = [
-            photo.remote_url for photo in photos if photo.purpose == MediaPurpose.CITIZEN
+            photo.remote_url for photo in list_photos(response.media, MediaPurpose.CITIZEN)
         ]
     return response
