@@ -5,6 +5,15 @@ from tests.support.reports import create_report, read_json
 HEADER = "address,latitude,longitude\n"
 MILL_LANE_ROW = "12 Mill Lane,52.5,-1.5\n"
 MILL_LANE_FILE = HEADER + MILL_LANE_ROW
+INVALID_FILES = [
+    ("", "missing_columns"),
+    ("address,x,y\nQuay Street,1,2", "missing_columns"),
+    (HEADER, "no_addresses"),
+    (HEADER + "Quay Street,,", "no_addresses"),
+    (HEADER + "Quay Street,-1.5,52.5", "addresses_outside_area"),
+    (HEADER + 'Quay Street,52.5,-1.5\n"Towpath,52.5,-1.5\n', "invalid_csv"),
+    (f"{HEADER}Église,52.5,-1.5".encode("cp1252"), "invalid_encoding"),
+]
 
 
 async def put_file(client, content):
@@ -104,27 +113,19 @@ async def test_import_gives_other_phones_a_new_area_version(admin, agent):
     assert read_json(await agent.get("/reports"))["areaVersion"] == previous_version + 1
 
 
-@pytest.mark.parametrize(
-    ("content", "expected_code"),
-    [
-        ("", "missing_columns"),
-        ("address,x,y\nQuay Street,1,2", "missing_columns"),
-        (HEADER, "no_addresses"),
-        (HEADER + "Quay Street,,", "no_addresses"),
-        (HEADER + "Quay Street,-1.5,52.5", "addresses_outside_area"),
-        (HEADER + 'Quay Street,52.5,-1.5\n"Towpath,52.5,-1.5\n', "invalid_csv"),
-        (f"{HEADER}Église,52.5,-1.5".encode("cp1252"), "invalid_encoding"),
-    ],
-)
-async def test_failed_import_names_its_cause_and_keeps_the_previous_addresses(
-    admin, agent, content, expected_code
-):
+@pytest.mark.parametrize(("content", "expected_code"), INVALID_FILES)
+async def test_failed_import_names_its_cause(admin, content, expected_code):
+    [error] = (await put_file(admin, content)).json()["fieldErrors"]
+
+    assert (error["field"], error["code"]) == ("file", expected_code)
+
+
+@pytest.mark.parametrize("content", [content for content, _ in INVALID_FILES])
+async def test_failed_import_keeps_the_previous_addresses(admin, agent, content):
     await put_file(admin, MILL_LANE_FILE)
 
-    response = await put_file(admin, content)
+    await put_file(admin, content)
 
-    [error] = response.json()["fieldErrors"]
-    assert (error["field"], error["code"]) == ("file", expected_code)
     assert await get_new_report_address(agent) == "12 Mill Lane"
 
 

@@ -107,13 +107,23 @@ async def test_revoked_invite_cannot_be_accepted(admin, anonymous, resources):
     }
 
 
-async def test_invites_of_another_area_are_invisible(admin, create_area, create_client):
-    invite = await create_invite(admin)
+async def test_invites_of_another_area_are_not_listed(admin, create_area, create_client):
+    await create_invite(admin)
     other_admin = await create_client("admin", await create_area())
 
     assert read_json(await other_admin.get("/invites")) == []
-    assert (await other_admin.post(f"/invites/{invite['id']}/resend")).status_code == 404
-    assert (await other_admin.delete(f"/invites/{invite['id']}")).status_code == 404
+
+
+@pytest.mark.parametrize(("method", "suffix"), [("POST", "/resend"), ("DELETE", "")])
+async def test_change_to_an_invite_of_another_area_returns_404(
+    admin, create_area, create_client, method, suffix
+):
+    invite = await create_invite(admin)
+    other_admin = await create_client("admin", await create_area())
+
+    response = await other_admin.request(method, f"/invites/{invite['id']}{suffix}")
+
+    assert response.status_code == 404
 
 
 async def test_invite_returns_403_for_non_admin(approver):

@@ -120,12 +120,23 @@ async def test_overlong_description_is_shortened(fixmystreet, agent):
 async def test_resent_comment_joins_the_timeline_once(fixmystreet, agent):
     report = await fixmystreet.create_report()
 
-    responses = [await fixmystreet.post_comment(report, description="Still here") for _ in range(2)]
+    for _ in range(2):
+        await fixmystreet.post_comment(report, description="Still here")
 
-    assert parse_xml(responses[0]).findtext("request_update/update_id")
-    assert responses[0].content == responses[1].content
     [_, event] = await get_history(agent, report)
     assert (event["type"], event["details"]) == ("citizen_comment", {"text": "Still here"})
+
+
+async def test_resent_comment_gets_the_same_update_id(fixmystreet):
+    report = await fixmystreet.create_report()
+
+    responses = [await fixmystreet.post_comment(report) for _ in range(2)]
+
+    first_id, second_id = (
+        parse_xml(response).findtext("request_update/update_id") for response in responses
+    )
+    assert first_id
+    assert second_id == first_id
 
 
 async def test_comment_gives_the_report_a_new_version(fixmystreet, agent):

@@ -78,13 +78,17 @@ async def test_hold_cancels_an_operation_that_it_leaves_empty(agent, operator, r
     assert (await get_operation(operator, operation))["status"] == "cancelled"
 
 
-async def test_closing_ends_the_hold_and_records_its_reason(agent):
-    report = await create_report(agent)
-    await post_hold(agent, report)
+async def test_closing_ends_the_hold(agent):
+    report = read_json(await post_hold(agent, await create_report(agent)))
 
-    report = read_json(await post_close(agent, report))
+    assert read_json(await post_close(agent, report))["hold"] is None
 
-    assert report["hold"] is None
+
+async def test_closed_event_records_the_reason_of_the_hold(agent):
+    report = read_json(await post_hold(agent, await create_report(agent)))
+
+    read_json(await post_close(agent, report))
+
     assert (await get_history(agent, report))[-1]["details"]["holdReasonCode"] == "reported_stolen"
 
 
