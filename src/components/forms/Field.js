@@ -10,7 +10,10 @@ import { useScrollToView } from "../layout/ScreenScrollView";
 export function Field({ ref, label, hint, error, style, children }) {
 	const viewRef = useRef(null);
 	const scrollToView = useScrollToView();
-	useImperativeHandle(ref, () => ({ focus: () => scrollToView?.(viewRef.current) }));
+	// react-hook-form keeps the handle of a field that a form of several steps has unmounted.
+	useImperativeHandle(ref, () => ({
+		focus: () => viewRef.current && scrollToView?.(viewRef.current),
+	}));
 	useAnnouncement(error);
 
 	return (
