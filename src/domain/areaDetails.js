@@ -13,7 +13,7 @@ export function createAreaFormValues(area) {
 export function createAreaRequest({ name, timezone, noticePeriodDays }) {
 	return {
 		name: name.trim(),
-		timezone: timezone.trim().replaceAll(" ", "_"),
+		timezone,
 		noticePeriodDays: Number(noticePeriodDays),
 	};
 }

@@ -10,6 +10,14 @@ export function normalizeSearchText(text) {
 	return text.normalize("NFKD").toUpperCase().replace(IGNORED_CHARACTERS, "");
 }
 
+/** Returns the items of which one of `listTexts(item)` contains `query`. */
+export function filterByText(items, query, listTexts) {
+	const text = normalizeSearchText(query);
+	return items.filter((item) =>
+		normalizeSearchText(listTexts(item).join(FIELD_SEPARATOR)).includes(text),
+	);
+}
+
 function getSearchText(report) {
 	if (!searchTextByReport.has(report)) {
 		const { referenceNumber, address, sheet } = report;

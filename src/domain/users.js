@@ -1,14 +1,12 @@
-import { normalizeSearchText } from "./search";
+import { filterByText } from "./search";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DUE_SOON_DAY_COUNT = 7;
+const WORKFLOW_ROLES = ["agent", "approver", "operator"];
 
 /** Returns the users whose name or email contains `query`. */
 export function searchUsers(users, query) {
-	const text = normalizeSearchText(query);
-	return users.filter(({ displayName, email }) =>
-		[displayName, email].some((value) => normalizeSearchText(value).includes(text)),
-	);
+	return filterByText(users, query, ({ displayName, email }) => [displayName, email]);
 }
 
 /** Returns "expired", or the state of the invite's mail. */
@@ -18,6 +16,15 @@ export function getInviteState(invite, now = Date.now()) {
 
 export function isInviteUndelivered(invite) {
 	return ["retrying", "failed"].includes(getInviteState(invite));
+}
+
+/** Returns the roles that a case needs, and that no active user or unexpired invite has. */
+export function listVacantRoles(users, invites, now = Date.now()) {
+	const roleHolders = [
+		...users.filter((user) => user.active),
+		...invites.filter((invite) => getInviteState(invite, now) !== "expired"),
+	];
+	return WORKFLOW_ROLES.filter((role) => !roleHolders.some((holder) => holder.role === role));
 }
 
 export function listOpenDeletionRequests(requests) {

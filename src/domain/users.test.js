@@ -1,4 +1,4 @@
-import { countRemainingDays, getInviteState, searchUsers } from "./users";
+import { countRemainingDays, getInviteState, listVacantRoles, searchUsers } from "./users";
 
 const NOW = Date.parse("2027-01-10T12:00:00Z");
 
@@ -21,4 +21,26 @@ test.each([
 	["2027-01-08T12:00:00Z", 0],
 ])("countRemainingDays until %s is %i", (dueAt, expected) => {
 	expect(countRemainingDays({ dueAt }, NOW)).toBe(expected);
+});
+
+describe("listVacantRoles", () => {
+	const TEAM_WITHOUT_APPROVER = [
+		{ role: "agent", active: true },
+		{ role: "operator", active: true },
+	];
+
+	test("lists a role whose only user is deactivated", () => {
+		const users = [...TEAM_WITHOUT_APPROVER, { role: "approver", active: false }];
+		expect(listVacantRoles(users, [])).toEqual(["approver"]);
+	});
+
+	test("omits a role with a pending invite", () => {
+		const invite = { role: "approver", expiresAt: "2027-01-11T12:00:00Z", deliveryState: "sent" };
+		expect(listVacantRoles(TEAM_WITHOUT_APPROVER, [invite], NOW)).toEqual([]);
+	});
+
+	test("lists a role whose invite has expired", () => {
+		const invite = { role: "approver", expiresAt: "2027-01-09T12:00:00Z", deliveryState: "sent" };
+		expect(listVacantRoles(TEAM_WITHOUT_APPROVER, [invite], NOW)).toEqual(["approver"]);
+	});
 });

@@ -1,6 +1,8 @@
 import { MIN_PASSWORD_LENGTH } from "../domain/account";
 import { formatCount, formatDate } from "./format";
 
+export const EMAIL_FORMAT_MESSAGE = "Enter an email address, such as name@example.org";
+
 export const PASSWORD_LENGTH_MESSAGE = `Use at least ${MIN_PASSWORD_LENGTH} characters`;
 
 export const ACCOUNT_ERROR_MESSAGES = {
@@ -27,6 +29,11 @@ export const SESSION_END_MESSAGES = {
 		message: "Sign in again. Changes that you hadn't sent are still on this phone.",
 	},
 };
+
+/** Adds a zero-width space, so that a long address wraps before its "@" and not inside a word. */
+export function formatEmail(email) {
+	return email.replace("@", "\u200B@");
+}
 
 /** Returns "2 unsent changes and 1 draft". */
 export function describeUnsentWork({ itemCount, draftCount }) {

@@ -5,7 +5,7 @@ import {
 	isInviteUndelivered,
 	listOpenDeletionRequests,
 } from "../domain/users";
-import { FEED_FAILURE_MESSAGES } from "./feed";
+import { describeFeedFailure } from "./feed";
 import { formatCount, joinParts } from "./format";
 import { describeRemainingDays } from "./users";
 
@@ -16,7 +16,7 @@ function createFeedAlert(feed) {
 		icon: "alert-circle",
 		tone: "error",
 		title: "The public feed has a problem",
-		subtitle: FEED_FAILURE_MESSAGES[feed.lastError.code],
+		subtitle: describeFeedFailure(feed.lastError),
 	};
 }
 

@@ -1,19 +1,17 @@
+import { getTimezoneCity } from "../domain/timezones";
 import { getErrorMessage } from "./errors";
 import { formatCount } from "./format";
 
 const TOO_DETAILED_MESSAGE =
 	"The boundary has too much detail: over 100,000 points or 5,000 parts. Merge its districts or simplify it, then import it again.";
 
-export const TIMEZONE_MESSAGE = "Use a region and a city, such as Europe/London";
-
 export const AREA_ERROR_MESSAGES = {
-	unknown_timezone: TIMEZONE_MESSAGE,
+	unknown_timezone: "Choose a time zone from the list",
 	version_conflict:
 		"The area was changed while you were editing. Save again to apply your changes on top.",
 };
 
 export const BOUNDARY_ERROR_MESSAGES = {
-	deletion_requested: "You have asked for your account to be deleted, so you can't create an area.",
 	self_intersection: "The boundary crosses itself. Move or delete points until no lines cross.",
 	too_few_vertices: "The boundary needs at least 3 different points.",
 	empty_boundary: "These points don't enclose an area. Move them apart.",
@@ -31,9 +29,8 @@ export const BOUNDARY_ERROR_MESSAGES = {
 		"The area was changed while you were editing. Save again to use your boundary anyway.",
 };
 
-export const ADDRESS_ERROR_MESSAGES = {
+const ADDRESS_ERROR_MESSAGES = {
 	invalid_encoding: "The file's text can't be read. Save it as “CSV UTF-8” and try again.",
-	invalid_csv: "A quotation mark in the file is misplaced. Save it again from your spreadsheet.",
 	missing_columns: "The file needs columns named address, latitude and longitude.",
 	no_addresses: "No row has both an address and usable coordinates.",
 	addresses_outside_area:
@@ -50,8 +47,22 @@ export const SKIPPED_ADDRESS_REASONS = {
 };
 
 /** A refused file or shape names its cause in a field error, which takes precedence. */
-export function getCauseMessage(error, messages) {
+function getCauseMessage(error, messages) {
 	return messages[error.fieldErrors?.[0]?.code] ?? getErrorMessage(error, messages);
+}
+
+export function describeBoundaryError(error) {
+	return getCauseMessage(error, BOUNDARY_ERROR_MESSAGES);
+}
+
+export function describeAddressError(error) {
+	const cause = error.fieldErrors?.[0];
+	if (cause?.code !== "invalid_csv") return getCauseMessage(error, ADDRESS_ERROR_MESSAGES);
+	return `Line ${cause.params.lineNumber} has a misplaced quotation mark. Correct it, or save the file again from your spreadsheet.`;
+}
+
+export function describeTimezone(name) {
+	return name.includes("/") ? `${getTimezoneCity(name)} time` : name;
 }
 
 export function formatAddressCount(count) {

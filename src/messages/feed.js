@@ -18,7 +18,7 @@ export const FEED_PROTOCOL_OPTIONS = {
 
 export const FEED_HEALTH_OPTIONS = {
 	unconfigured: { label: "Not set up", icon: "remove-circle-outline", tone: "neutral" },
-	waiting: { label: "Waiting for first contact", icon: "time-outline", tone: "warning" },
+	waiting: { label: "No activity yet", icon: "time-outline", tone: "warning" },
 	working: { label: "Working", icon: "checkmark-circle", tone: "success" },
 	failing: { label: "Needs attention", icon: "alert-circle", tone: "error" },
 };
@@ -26,9 +26,9 @@ export const FEED_HEALTH_OPTIONS = {
 export const GEOREPORT_NOTE =
 	"GeoReport can't take status updates, so residents won't see their report's progress.";
 
-export const FEED_FAILURE_MESSAGES = {
+const FEED_FAILURE_MESSAGES = {
 	host_not_allowed:
-		"The feed or one of its photos is on a site that your server may not contact. Ask whoever runs the server to allow it.",
+		"The feed or one of its photos leads to an address that your server may not contact. Check the web address, or ask whoever runs the server.",
 	unreachable: "The public system can't be reached. Check its web address.",
 	timeout: "The public system took too long to answer.",
 	key_refused: "A key or the jurisdiction was refused. Check that both systems have the same one.",
@@ -40,10 +40,9 @@ export const FEED_FAILURE_MESSAGES = {
 	photo_unusable: "A resident's photo couldn't be read.",
 };
 
-export const FEED_FIELD_ERROR_MESSAGES = {
+const FEED_FIELD_ERROR_MESSAGES = {
 	invalid_url: "Enter a full web address, with nothing after a ? or #",
 	https_required: "The address must start with https://",
-	host_not_allowed: "Your server may not contact this site. Ask whoever runs it to allow the site",
 	too_long: "Enter at most 50 codes",
 };
 
@@ -54,11 +53,29 @@ export const SKIPPED_ROW_REASONS = {
 	malformed: "Unreadable",
 };
 
+function describeRefusedHost(host) {
+	return `Your server may not contact ${host}. Ask whoever runs the server to allow it`;
+}
+
+export function describeFeedFailure({ code, refusedHost }) {
+	return refusedHost ? `${describeRefusedHost(refusedHost)}.` : FEED_FAILURE_MESSAGES[code];
+}
+
+/** Returns messages by field error code, for the `error` of a save over the stored `feed`. */
+export function getFeedFieldErrorMessages(feed, error) {
+	const { field, code, params } = error?.fieldErrors?.[0] ?? {};
+	if (code === "host_not_allowed") return { host_not_allowed: describeRefusedHost(params.host) };
+	// A stored key is refused as "required" when it would go to another host.
+	const isStoredByField = { publicFeedKey: feed.hasPublicFeedKey, pushApiKey: feed.hasPushApiKey };
+	if (isStoredByField[field]) return { required: "Enter the key for the new system or address" };
+	return FEED_FIELD_ERROR_MESSAGES;
+}
+
 /** Returns the `{tone, title, message}` of a connection test's result. */
 export function describeConnectionTest({ outcome, error }) {
 	if (outcome === "connected") return { tone: "success", title: "The connection works" };
 	if (outcome === "failed") {
-		return { tone: "error", title: "The test failed", message: FEED_FAILURE_MESSAGES[error.code] };
+		return { tone: "error", title: "The test failed", message: describeFeedFailure(error) };
 	}
 	return {
 		tone: "warning",

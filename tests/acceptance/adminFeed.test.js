@@ -22,13 +22,12 @@ async function saveSettings() {
 	await screen.findByText("Feed settings saved");
 }
 
-test("a generated and copied key opens the endpoint to FixMyStreet", async () => {
+test("a generated key is copied, and opens the endpoint to FixMyStreet", async () => {
 	const area = await createTestArea();
 	const device = await openAdminEntry(area, /^Public feed/);
 
 	await pressButton("Connect a feed");
 	await pressButton("Generate");
-	await pressButton("Copy key");
 	await screen.findByText("Key copied");
 	await saveSettings();
 
@@ -65,6 +64,17 @@ test("an incomplete web address is refused under its field", async () => {
 	await pressButton("Save settings");
 
 	expect(await screen.findByText(/^Enter a full web address/)).toBeOnTheScreen();
+});
+
+test("a web address on a refused host gets a message that names the host", async () => {
+	await openAdminEntry(await createTestArea(), /^Public feed/);
+
+	await pressButton("Connect a feed");
+	await pressLabel("Other Open311 system");
+	await fillField("Web address", "https://report.westmere.example/v2");
+	await pressButton("Save settings");
+
+	expect(await screen.findByText(/may not contact report.westmere.example\./)).toBeOnTheScreen();
 });
 
 test("the connection test says that FixMyStreet has not made contact", async () => {

@@ -17,7 +17,7 @@ describe("invites", () => {
 	test("an invite is mailed with the chosen role", async () => {
 		const area = await createTestArea();
 		const email = `crew-${area.id}@example.com`;
-		await openAdminEntry(area, /Pending invites/);
+		await openAdminEntry(area, /Pending invite/);
 
 		await pressButton("Invite someone");
 		await fillField("Email", ` ${email} `);
@@ -29,8 +29,20 @@ describe("invites", () => {
 		expect(mail.text).toContain("a removal operator");
 	});
 
+	test("the address of an existing user is refused under its field", async () => {
+		const area = await createTestArea();
+		await openAdminEntry(area, /Active users/);
+		await screen.findByText("Test Agent");
+
+		await pressButton("Invite someone");
+		await fillField("Email", area.agent.email.toUpperCase());
+		await pressButton("Send invite");
+
+		expect(await screen.findByText(/^Test Agent already has an account/)).toBeOnTheScreen();
+	});
+
 	test("a malformed address is refused under its field", async () => {
-		await openAdminEntry(await createTestArea(), /Pending invites/);
+		await openAdminEntry(await createTestArea(), /Pending invite/);
 
 		await pressButton("Invite someone");
 		await fillField("Email", "crew@example");
@@ -44,7 +56,7 @@ describe("invites", () => {
 		const email = `crew-${area.id}@example.com`;
 		const listMail = () => area.anonymous.get(`/dev/mail.json?to=${email}`);
 		await area.admin.post("/invites", { email, role: "agent" });
-		await openAdminEntry(area, /Pending invites/);
+		await openAdminEntry(area, /Pending invite/);
 		await screen.findByText("Sent");
 
 		await pressButton(`Resend to ${email}`);
@@ -55,7 +67,7 @@ describe("invites", () => {
 	test("a revoked invite leaves the list", async () => {
 		const area = await createTestArea();
 		await area.admin.post("/invites", { email: "crew@example.com", role: "agent" });
-		await openAdminEntry(area, /Pending invites/);
+		await openAdminEntry(area, /Pending invite/);
 
 		await pressButton("Revoke for crew@example.com");
 		await pressButton("Revoke invite");
@@ -97,6 +109,15 @@ describe("users", () => {
 
 		await screen.findByText("Role changed");
 		expect((await getUser(area, area.secondAgent)).role).toBe("approver");
+	});
+
+	test("leaving with an unsaved role asks first", async () => {
+		await openUser(await createTestArea(), /Second Agent/);
+
+		await pressLabel("Approver");
+		await pressButton("Back");
+
+		expect(await screen.findByText("Discard what you entered?")).toBeOnTheScreen();
 	});
 
 	test("the last admin cannot be demoted", async () => {

@@ -1,13 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { polygon, timezone } from "../../dev/seed/town.json";
+import { polygon } from "../../dev/seed/town.json";
 import { NEW_PASSWORD, extractMailCode, signOut, submitNewAccountForm } from "../support/accounts";
-import { createApiClient } from "../support/apiClient";
+import { drawNewArea } from "../support/adminSteps";
 import { startProductionServer } from "../support/productionServer";
-import { renderApp, signIn } from "../support/renderApp";
+import { fillField, pressButton, renderApp, signIn } from "../support/renderApp";
 import { createTestDevice } from "../support/testDevice";
 
-const ADMIN = { email: "admin@example.com", password: NEW_PASSWORD };
+const ADMIN_EMAIL = "admin@example.com";
 const APPROVER = { email: "approver@example.com", password: NEW_PASSWORD };
 
 let server;
@@ -26,13 +26,16 @@ async function acceptMailedInviteOnNewPhone() {
 }
 
 async function setUpAreaWithInvitedApprover() {
-	await server.runCommand("invite-admin", ADMIN.email);
+	await server.runCommand("invite-admin", ADMIN_EMAIL);
 	await acceptMailedInviteOnNewPhone();
-	await screen.findByText("Create your area");
+	await drawNewArea(polygon);
+	await pressButton("Create area");
+	await pressButton("Set up your area");
+	await pressButton(/^Invite an approver/);
+	await fillField("Email", APPROVER.email);
+	await pressButton("Send invite");
+	await screen.findByText("Invite on its way");
 	screen.unmount();
-	const admin = createApiClient(server.url, ADMIN);
-	await admin.post("/area", { name: "Eastwick", timezone, polygon });
-	await admin.post("/invites", { email: APPROVER.email, role: "approver" });
 }
 
 test("check 1: an invited approver of a fresh install sees no reports and no New report button", async () => {
@@ -43,5 +46,6 @@ test("check 1: an invited approver of a fresh install sees no reports and no New
 	await signIn(APPROVER);
 
 	expect(await screen.findByText("No reports in your area")).toBeOnTheScreen();
+	expect(screen.getByLabelText("Approvals")).toBeOnTheScreen();
 	expect(screen.queryByRole("button", { name: "New report" })).not.toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { formatEmail } from "../../src/messages/account";
 import {
 	extractMailCode,
 	NEW_PASSWORD,
@@ -66,7 +67,7 @@ test("an invite accepted on a signed-in phone switches to the new account", asyn
 	await screen.findByLabelText("Approvals");
 	await openSettings();
 
-	expect(await screen.findByText(mail.to)).toBeOnTheScreen();
+	expect(await screen.findByText(formatEmail(mail.to))).toBeOnTheScreen();
 });
 
 test("an unknown code gets an error and the form keeps the name", async () => {

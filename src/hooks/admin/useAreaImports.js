@@ -31,12 +31,10 @@ export function useBoundaryImport(onImport) {
 }
 
 export function useAddressImport(onImport) {
-	const { api, store } = useWorkspace();
+	const { api, sync } = useWorkspace();
 	return useFileImport(async (file) => {
 		const result = await api.area.importAddresses(file);
-		// An import does not change the area's version, so no sync would bring the new count.
-		const area = store.getArea();
-		if (area) await store.putArea({ ...area, addressCount: result.importedCount });
+		sync.requestSync();
 		return result;
 	}, onImport);
 }

@@ -1,4 +1,5 @@
 import { Callout } from "../../components/feedback/Callout";
+import { IconButton } from "../../components/IconButton";
 import { ListCard } from "../../components/layout/ListCard";
 import { ListRow } from "../../components/layout/ListRow";
 import { Screen } from "../../components/layout/Screen";
@@ -18,6 +19,7 @@ import { getErrorMessage } from "../../messages/errors";
 import { FEED_HEALTH_OPTIONS, FEED_PROTOCOL_OPTIONS } from "../../messages/feed";
 import { joinParts } from "../../messages/format";
 import { AreaSection } from "./area/AreaSection";
+import { VacantRoles } from "./users/VacantRoles";
 
 const UNKNOWN_COUNT = "–";
 
@@ -49,10 +51,19 @@ export function AdminScreen({ navigation }) {
 	const queries = [useUsers(), useInvites(), useFeed(), useDeletionRequests()];
 	const [users, invites, feed, deletionRequests] = queries.map((query) => query.data);
 	const alerts = listAdminAlerts({ feed, invites, deletionRequests });
+	const activeUserCount = users?.filter((user) => user.active).length;
+	const inviteButton = (
+		<IconButton
+			icon="person-add-outline"
+			label="New invite"
+			color="accent"
+			onPress={() => navigation.navigate("NewInvite")}
+		/>
+	);
 
 	return (
 		<Screen
-			header={<TabHeader title="Admin" subtitle={area?.name} />}
+			header={<TabHeader title="Admin" subtitle={area?.name} actions={inviteButton} />}
 			offlineMessage="Offline. Admin changes need a connection."
 		>
 			<LoadFailure queries={queries} />
@@ -69,17 +80,18 @@ export function AdminScreen({ navigation }) {
 					</ListCard>
 				</Section>
 			)}
+			{users && invites && <VacantRoles users={users} invites={invites} />}
 			<StatGrid>
 				<StatTile
 					icon="people"
-					label="Active users"
-					value={users?.filter((user) => user.active).length ?? UNKNOWN_COUNT}
+					label={activeUserCount === 1 ? "Active user" : "Active users"}
+					value={activeUserCount ?? UNKNOWN_COUNT}
 					onPress={() => navigation.navigate("Users")}
 				/>
 				<StatTile
 					icon="mail"
 					tone="scheduled"
-					label="Pending invites"
+					label={invites?.length === 1 ? "Pending invite" : "Pending invites"}
 					value={invites?.length ?? UNKNOWN_COUNT}
 					onPress={() => navigation.navigate("Invites")}
 				/>

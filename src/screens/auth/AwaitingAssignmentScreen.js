@@ -12,12 +12,28 @@ import { Screen } from "../../components/layout/Screen";
 import { useSession } from "../../context/SessionContext";
 import { useAssignmentCheck } from "../../hooks/account/useAssignmentCheck";
 import { useOwnDeletionRequest } from "../../hooks/account/useOwnDeletionRequest";
+import { formatEmail } from "../../messages/account";
 import { getErrorMessage } from "../../messages/errors";
 import { formatTime } from "../../messages/format";
 
 function describeCheck({ isChecking, error, checkedAt }) {
 	if (error) return getErrorMessage(error);
 	return isChecking || !checkedAt ? "Checking…" : `No area yet, as of ${formatTime(checkedAt)}`;
+}
+
+function CheckRow({ check }) {
+	return (
+		<ListCard>
+			<ListRow
+				icon={check.error ? "cloud-offline-outline" : "refresh"}
+				tone={check.error ? "warning" : "accent"}
+				title="Check again"
+				subtitle={describeCheck(check)}
+				hasChevron={false}
+				onPress={check.checkNow}
+			/>
+		</ListCard>
+	);
 }
 
 export function AwaitingAssignmentScreen({ navigation }) {
@@ -31,7 +47,7 @@ export function AwaitingAssignmentScreen({ navigation }) {
 		<Screen header={<View style={{ height: top }} />}>
 			<Card>
 				<Intro
-					icon="hourglass-outline"
+					icon={canCreateArea ? "map-outline" : "hourglass-outline"}
 					title="Awaiting assignment"
 					message={
 						canCreateArea
@@ -42,7 +58,7 @@ export function AwaitingAssignmentScreen({ navigation }) {
 				{canCreateArea && (
 					<Button
 						label="Create your area"
-						icon="map-outline"
+						icon="add"
 						onPress={() => navigation.navigate("CreateArea")}
 					/>
 				)}
@@ -53,19 +69,10 @@ export function AwaitingAssignmentScreen({ navigation }) {
 					onPress={() => navigation.navigate("AcceptInvite")}
 				/>
 				<AppText variant="secondary" color="textSecondary" isCentered>
-					Signed in as {user.email}
+					Signed in as {formatEmail(user.email)}
 				</AppText>
 			</Card>
-			<ListCard>
-				<ListRow
-					icon={check.error ? "cloud-offline-outline" : "refresh"}
-					tone={check.error ? "warning" : "accent"}
-					title="Check again"
-					subtitle={describeCheck(check)}
-					hasChevron={false}
-					onPress={check.checkNow}
-				/>
-			</ListCard>
+			{!canCreateArea && <CheckRow check={check} />}
 			<AccountSection />
 		</Screen>
 	);

@@ -1,9 +1,9 @@
 import { AccountFormScreen } from "../../components/account/AccountFormScreen";
+import { EmailField } from "../../components/account/EmailField";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/layout/Card";
 import { useAccountForm } from "../../hooks/account/useAccountForm";
 import { useRequestPasswordReset } from "../../hooks/account/useSignIn";
-import { EmailField } from "./EmailField";
 
 const INTRO = {
 	icon: "key-outline",

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ConnectionNotice } from "../../components/account/ConnectionNotice";
+import { EmailField } from "../../components/account/EmailField";
 import { PasswordField } from "../../components/account/PasswordField";
 import { Button } from "../../components/Button";
 import { Callout } from "../../components/feedback/Callout";
@@ -18,7 +19,6 @@ import { useSignIn } from "../../hooks/account/useSignIn";
 import { SESSION_END_MESSAGES } from "../../messages/account";
 import { spacing } from "../../theme/metrics";
 import { BANNER_OVERLAP, BrandBanner } from "./BrandBanner";
-import { EmailField } from "./EmailField";
 
 const MESSAGES = {
 	unauthenticated: "The email or password is incorrect.",

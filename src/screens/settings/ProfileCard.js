@@ -1,13 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
-import { useSession } from "../../context/SessionContext";
-import { useArea } from "../../hooks/useArea";
-import { ROLE_OPTIONS } from "../../messages/options";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { IconTile } from "../../components/IconTile";
 import { Card } from "../../components/layout/Card";
 import { Row } from "../../components/layout/Row";
+import { useSession } from "../../context/SessionContext";
+import { useArea } from "../../hooks/useArea";
+import { formatEmail } from "../../messages/account";
+import { ROLE_OPTIONS } from "../../messages/options";
 
 export function ProfileCard() {
 	const { user } = useSession();
@@ -20,7 +21,7 @@ export function ProfileCard() {
 				<View style={styles.names}>
 					<AppText variant="subheading">{user.displayName}</AppText>
 					<AppText variant="secondary" color="textSecondary">
-						{user.email}
+						{formatEmail(user.email)}
 					</AppText>
 				</View>
 			</Row>

@@ -8,6 +8,8 @@ export function createAreaApi(http) {
 		createArea: (request) => http.post("/area", request),
 		/** @returns {Promise<Schemas["AreaResponse"]>} */
 		updateArea: (request) => http.put("/area", request),
+		/** @returns {Promise<Schemas["TimezoneResponse"][]>} */
+		listTimezones: () => http.get("/area/timezones"),
 		/** @returns {Promise<Schemas["BoundaryPreviewResponse"]>} */
 		previewBoundary: (boundary) => http.post("/area/boundary-preview", boundary),
 		/** @returns {Promise<Schemas["BoundaryRings-Output"]>} */

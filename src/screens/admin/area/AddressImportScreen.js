@@ -9,9 +9,8 @@ import { Section } from "../../../components/layout/Section";
 import { useAddressImport } from "../../../hooks/admin/useAreaImports";
 import { useArea } from "../../../hooks/useArea";
 import {
-	ADDRESS_ERROR_MESSAGES,
+	describeAddressError,
 	formatAddressCount,
-	getCauseMessage,
 	SKIPPED_ADDRESS_REASONS,
 } from "../../../messages/area";
 import { formatCount } from "../../../messages/format";
@@ -66,7 +65,7 @@ export function AddressImportScreen() {
 				<Callout
 					tone="error"
 					title="The import didn't finish"
-					message={getCauseMessage(error, ADDRESS_ERROR_MESSAGES)}
+					message={describeAddressError(error)}
 				/>
 			)}
 			<OnlineButton

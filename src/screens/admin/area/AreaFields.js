@@ -1,8 +1,8 @@
 import { FormField } from "../../../components/forms/FormField";
 import { Card } from "../../../components/layout/Card";
 import { isValidNoticePeriod, MAX_NOTICE_PERIOD_DAYS } from "../../../domain/areaDetails";
-import { TIMEZONE_MESSAGE } from "../../../messages/area";
 import { requireText } from "../../../utils/forms";
+import { TimezoneField } from "./TimezoneField";
 
 const NOTICE_PERIOD_RULES = {
 	validate: (text) =>
@@ -19,20 +19,14 @@ export function AreaFields({ form }) {
 				icon="business-outline"
 				rules={requireText("Enter the area's name")}
 				autoCapitalize="words"
-				returnKeyType="next"
-				onSubmitEditing={() => form.setFocus("timezone")}
+				returnKeyType="done"
 			/>
 			<FormField
+				as={TimezoneField}
 				control={form.control}
 				name="timezone"
 				label="Time zone"
 				hint="Operations, weekly figures and exports use it."
-				icon="globe-outline"
-				placeholder="Europe/London"
-				rules={requireText(TIMEZONE_MESSAGE)}
-				autoCorrect={false}
-				returnKeyType="next"
-				onSubmitEditing={() => form.setFocus("noticePeriodDays")}
 			/>
 			<FormField
 				control={form.control}

@@ -1,23 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { SkeletonList } from "../../../components/feedback/SkeletonList";
+import { FirstSyncGate } from "../../../components/feedback/FirstSyncGate";
 import { ListCard } from "../../../components/layout/ListCard";
 import { ListRow } from "../../../components/layout/ListRow";
 import { Section } from "../../../components/layout/Section";
 import { AppMap } from "../../../components/maps/AppMap";
 import { AreaOutline } from "../../../components/maps/AreaOutline";
 import { computeAreaRegion } from "../../../domain/geo";
-import { useIsOnline } from "../../../hooks/sync/useSyncStatus";
 import { useArea } from "../../../hooks/useArea";
-import { describeNoticePeriod, formatAddressCount } from "../../../messages/area";
+import { describeNoticePeriod, describeTimezone, formatAddressCount } from "../../../messages/area";
 import { joinParts } from "../../../messages/format";
 
 export function AreaSection() {
 	const navigation = useNavigation();
 	const area = useArea();
-	const isOnline = useIsOnline();
-	if (!area) return isOnline && <SkeletonList rowCount={1} />;
+	if (!area) return <FirstSyncGate />;
 
 	return (
 		<Section title="Area">
@@ -41,7 +39,10 @@ export function AreaSection() {
 				<ListRow
 					icon="options-outline"
 					title="Area details"
-					subtitle={joinParts(area.timezone, describeNoticePeriod(area.noticePeriodDays))}
+					subtitle={joinParts(
+						describeTimezone(area.timezone),
+						describeNoticePeriod(area.noticePeriodDays),
+					)}
 					onPress={() => navigation.navigate("AreaDetails")}
 				/>
 				<ListRow

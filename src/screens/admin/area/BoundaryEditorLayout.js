@@ -8,7 +8,7 @@ import { Screen } from "../../../components/layout/Screen";
 import { listRings } from "../../../domain/geo";
 import { useBoundaryImport } from "../../../hooks/admin/useAreaImports";
 import { useIsOnline } from "../../../hooks/sync/useSyncStatus";
-import { BOUNDARY_ERROR_MESSAGES, getCauseMessage } from "../../../messages/area";
+import { describeBoundaryError } from "../../../messages/area";
 import { BoundaryMap } from "./BoundaryMap";
 
 /**
@@ -48,7 +48,7 @@ export function BoundaryEditorLayout({ title, editor, submitProps, children }) {
 
 	const footer = (
 		<>
-			{error && <Callout tone="error" message={getCauseMessage(error, BOUNDARY_ERROR_MESSAGES)} />}
+			{error && <Callout tone="error" message={describeBoundaryError(error)} />}
 			<ButtonRow>
 				<Button
 					label="Import file"

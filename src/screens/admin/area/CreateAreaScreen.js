@@ -2,8 +2,9 @@ import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 
+import { ConnectionNotice } from "../../../components/account/ConnectionNotice";
+import { Intro } from "../../../components/account/Intro";
 import { Button } from "../../../components/Button";
-import { EmptyState } from "../../../components/feedback/EmptyState";
 import { DiscardGuard } from "../../../components/forms/DiscardGuard";
 import { Screen } from "../../../components/layout/Screen";
 import { createAreaFormValues, createAreaRequest } from "../../../domain/areaDetails";
@@ -55,7 +56,8 @@ export function CreateAreaScreen() {
 				<Button label="Next: the boundary" onPress={form.handleSubmit(() => setStep("boundary"))} />
 			}
 		>
-			<EmptyState
+			<ConnectionNotice message="Creating the area needs a connection." />
+			<Intro
 				icon="map-outline"
 				title="Where does your team work?"
 				message="Name the area now. Next you draw its boundary, or import it from a GeoJSON file."

@@ -9,6 +9,7 @@ import { Card } from "../../../components/layout/Card";
 import { Row } from "../../../components/layout/Row";
 import { isDeletionDueSoon } from "../../../domain/users";
 import { useCompleteDeletionRequest } from "../../../hooks/admin/useDeletionRequests";
+import { formatEmail } from "../../../messages/account";
 import { formatDate } from "../../../messages/format";
 import { describeRemainingDays, USER_ERROR_MESSAGES } from "../../../messages/users";
 
@@ -45,7 +46,7 @@ export function DeletionRequestCard({ request }) {
 					/>
 				</Row>
 				<AppText variant="secondary" color="textSecondary">
-					{request.userEmail}
+					{formatEmail(request.userEmail)}
 				</AppText>
 			</View>
 			<AppText>

@@ -3,18 +3,18 @@ import { ListCard } from "../../../components/layout/ListCard";
 import { ListRow } from "../../../components/layout/ListRow";
 import { Section } from "../../../components/layout/Section";
 import { getFeedHealth } from "../../../domain/feed";
-import { FEED_FAILURE_MESSAGES, SKIPPED_ROW_REASONS } from "../../../messages/feed";
-import { formatCount, formatDateTime } from "../../../messages/format";
+import { describeFeedFailure, SKIPPED_ROW_REASONS } from "../../../messages/feed";
+import { formatCount, formatDateTime, joinLines } from "../../../messages/format";
 
 function LastErrorRow({ feed }) {
-	const { code, at } = feed.lastError;
+	const { lastError } = feed;
 	const isCurrent = getFeedHealth(feed) === "failing";
 	return (
 		<ListRow
 			icon="alert-circle-outline"
 			tone={isCurrent ? "error" : "neutral"}
 			title={isCurrent ? "Last error" : "Earlier error"}
-			subtitle={`${formatDateTime(at)}\n${FEED_FAILURE_MESSAGES[code]}`}
+			subtitle={joinLines(formatDateTime(lastError.at), describeFeedFailure(lastError))}
 		/>
 	);
 }

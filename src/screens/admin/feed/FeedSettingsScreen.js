@@ -8,16 +8,9 @@ import { Card } from "../../../components/layout/Card";
 import { Screen } from "../../../components/layout/Screen";
 import { createFeedFormValues, createFeedRequest } from "../../../domain/feed";
 import { useSaveFeed } from "../../../hooks/admin/useFeed";
-import { FEED_FIELD_ERROR_MESSAGES, FEED_PROTOCOL_OPTIONS } from "../../../messages/feed";
+import { FEED_PROTOCOL_OPTIONS, getFeedFieldErrorMessages } from "../../../messages/feed";
 import { showSaveError } from "../showSaveError";
 import { FixMyStreetFields, PolledFeedFields } from "./ProtocolFields";
-
-/** A stored key is refused as "required" when it would go to another site. */
-function getFieldErrorMessages(feed, error) {
-	const isStoredByField = { publicFeedKey: feed.hasPublicFeedKey, pushApiKey: feed.hasPushApiKey };
-	if (!isStoredByField[error?.fieldErrors?.[0]?.field]) return FEED_FIELD_ERROR_MESSAGES;
-	return { ...FEED_FIELD_ERROR_MESSAGES, required: "Enter the key for the new system or address" };
-}
 
 export function FeedSettingsScreen({ navigation, route }) {
 	const { feed } = route.params;
@@ -30,7 +23,7 @@ export function FeedSettingsScreen({ navigation, route }) {
 	const submit = form.handleSubmit(async (values) => {
 		const { isSuccess, error } = await saveFeed.run(createFeedRequest(values));
 		if (isSuccess) navigation.goBack();
-		else showSaveError(form, error, getFieldErrorMessages(feed, error));
+		else showSaveError(form, error, getFeedFieldErrorMessages(feed, error));
 	});
 
 	return (

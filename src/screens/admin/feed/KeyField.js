@@ -18,6 +18,13 @@ export function KeyField({ form, name, isStored, isOptional, canGenerate, ...fie
 	const value = useWatch({ control: form.control, name });
 	const setKey = (key) => form.setValue(name, key, { shouldDirty: true, shouldValidate: true });
 
+	// The server never returns a key, so one that is saved without a copy is unusable.
+	function generateKey() {
+		const key = createId().replaceAll("-", "");
+		setKey(key);
+		copy.run(key);
+	}
+
 	return (
 		<>
 			<FormField
@@ -36,7 +43,7 @@ export function KeyField({ form, name, isStored, isOptional, canGenerate, ...fie
 						icon="sparkles-outline"
 						variant="secondary"
 						isCompact
-						onPress={() => setKey(createId().replaceAll("-", ""))}
+						onPress={generateKey}
 					/>
 					<Button
 						label="Copy key"

@@ -39,7 +39,7 @@ export function FixMyStreetFields({ form, feed }) {
 						form={form}
 						name="publicFeedKey"
 						label="Shared key"
-						hint="Copy it before you save. It is never shown again."
+						hint="Paste it into FixMyStreet. After you save, it is never shown again."
 						isStored={feed.hasPublicFeedKey && feed.protocol === "fixmystreet"}
 						canGenerate
 					/>

@@ -12,6 +12,7 @@ import { Row } from "../../../components/layout/Row";
 import { getInviteState } from "../../../domain/users";
 import { useResendInvite, useRevokeInvite } from "../../../hooks/admin/useInvites";
 import { useIsOnline } from "../../../hooks/sync/useSyncStatus";
+import { formatEmail } from "../../../messages/account";
 import { formatDate, joinParts } from "../../../messages/format";
 import { ROLE_OPTIONS } from "../../../messages/options";
 import { INVITE_ERROR_MESSAGES, INVITE_STATE_OPTIONS } from "../../../messages/users";
@@ -47,7 +48,7 @@ export function InviteCard({ invite }) {
 		<Card isFlush>
 			<ListRow
 				leading={<UserAvatar role={invite.role} />}
-				title={invite.email}
+				title={formatEmail(invite.email)}
 				subtitle={joinParts(ROLE_OPTIONS[invite.role].label, expiry)}
 			/>
 			{advice && (

@@ -1,5 +1,6 @@
 import { useForm } from "react-hook-form";
 
+import { EmailField } from "../../../components/account/EmailField";
 import { OnlineButton } from "../../../components/feedback/OnlineButton";
 import { ChoiceList } from "../../../components/forms/ChoiceList";
 import { DiscardGuard } from "../../../components/forms/DiscardGuard";
@@ -8,28 +9,25 @@ import { Card } from "../../../components/layout/Card";
 import { Screen } from "../../../components/layout/Screen";
 import { useCreateInvite } from "../../../hooks/admin/useInvites";
 import { useUsers } from "../../../hooks/admin/useUsers";
+import { EMAIL_FORMAT_MESSAGE } from "../../../messages/account";
 import { ROLE_OPTIONS } from "../../../messages/options";
 import { showSaveError } from "../showSaveError";
 
-const EMAIL_MESSAGE = "Enter an email address, such as name@example.org";
-
-export function NewInviteScreen({ navigation }) {
-	const form = useForm({ defaultValues: { email: "", role: "agent" } });
+export function NewInviteScreen({ navigation, route }) {
+	const form = useForm({ defaultValues: { email: "", role: route.params?.role ?? "agent" } });
 	const { isDirty, isSubmitting } = form.formState;
 	const { data: users = [] } = useUsers();
 	const createInvite = useCreateInvite();
 
-	function validateEmail(text) {
-		const email = text.trim().toLowerCase();
-		if (!email) return EMAIL_MESSAGE;
-		const member = users.find((user) => user.email === email);
+	function validateNewMember(text) {
+		const member = users.find(({ email }) => email === text.trim().toLowerCase());
 		return !member || `${member.displayName} already has an account here. Change it under Users`;
 	}
 
 	const submit = form.handleSubmit(async ({ email, role }) => {
 		const { isSuccess, error } = await createInvite.run({ email: email.trim(), role });
-		if (isSuccess) navigation.popTo("Invites");
-		else showSaveError(form, error, { value_error: EMAIL_MESSAGE });
+		if (isSuccess) navigation.goBack();
+		else showSaveError(form, error, { value_error: EMAIL_FORMAT_MESSAGE });
 	});
 
 	return (
@@ -41,16 +39,11 @@ export function NewInviteScreen({ navigation }) {
 			}
 		>
 			<Card>
-				<FormField
+				<EmailField
 					control={form.control}
-					name="email"
-					label="Email"
 					hint="They get a link to set up their account."
-					icon="mail-outline"
-					rules={{ validate: validateEmail }}
-					inputMode="email"
-					autoCapitalize="none"
-					autoCorrect={false}
+					validators={{ validateNewMember }}
+					autoComplete="off"
 					returnKeyType="done"
 				/>
 			</Card>

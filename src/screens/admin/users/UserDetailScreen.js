@@ -8,12 +8,14 @@ import { Callout } from "../../../components/feedback/Callout";
 import { EmptyState } from "../../../components/feedback/EmptyState";
 import { OnlineButton } from "../../../components/feedback/OnlineButton";
 import { ChoiceList } from "../../../components/forms/ChoiceList";
+import { DiscardGuard } from "../../../components/forms/DiscardGuard";
 import { Card } from "../../../components/layout/Card";
 import { QueryScreen } from "../../../components/layout/QueryScreen";
 import { Row } from "../../../components/layout/Row";
 import { Screen } from "../../../components/layout/Screen";
 import { useSession } from "../../../context/SessionContext";
 import { useUpdateUser, useUsers } from "../../../hooks/admin/useUsers";
+import { formatEmail } from "../../../messages/account";
 import { getErrorMessage } from "../../../messages/errors";
 import { formatDate } from "../../../messages/format";
 import { ROLE_OPTIONS } from "../../../messages/options";
@@ -29,7 +31,7 @@ function ProfileCard({ user }) {
 				<View style={styles.identity}>
 					<AppText variant="heading">{user.displayName}</AppText>
 					<AppText variant="secondary" color="textSecondary">
-						{user.email}
+						{formatEmail(user.email)}
 					</AppText>
 				</View>
 			</Row>
@@ -83,6 +85,7 @@ function UserEditor({ user }) {
 				<ChoiceList label="Role" options={ROLE_OPTIONS} value={role} onChange={setSelectedRole} />
 			</Card>
 			<AccessButton user={user} />
+			<DiscardGuard isActive={isRoleChanged} />
 		</Screen>
 	);
 }
@@ -92,7 +95,7 @@ export function UserDetailScreen({ navigation, route }) {
 	const user = query.data?.find(({ id }) => id === route.params.userId);
 	if (user) return <UserEditor user={user} />;
 	return (
-		<QueryScreen title="User" query={query}>
+		<QueryScreen title="User" query={query} errorTitle="Couldn't load this user">
 			{() => (
 				<EmptyState icon="person-outline" tone="neutral" title="This account has been deleted">
 					<Button label="Back to users" onPress={navigation.goBack} />

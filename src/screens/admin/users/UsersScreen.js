@@ -10,8 +10,10 @@ import { QueryScreen } from "../../../components/layout/QueryScreen";
 import { Section } from "../../../components/layout/Section";
 import { useSession } from "../../../context/SessionContext";
 import { searchUsers } from "../../../domain/users";
+import { useInvites } from "../../../hooks/admin/useInvites";
 import { useUsers } from "../../../hooks/admin/useUsers";
-import { joinParts } from "../../../messages/format";
+import { formatEmail } from "../../../messages/account";
+import { formatCount, joinLines, joinParts } from "../../../messages/format";
 import { ROLE_OPTIONS } from "../../../messages/options";
 import { InviteButton } from "./InviteButton";
 import { UserAvatar } from "./UserAvatar";
@@ -28,12 +30,28 @@ function UserSection({ title, users }) {
 						key={id}
 						leading={<UserAvatar role={role} isActive={active} />}
 						title={id === currentUserId ? `${displayName} (you)` : displayName}
-						subtitle={`${ROLE_OPTIONS[role].label}\n${email}`}
+						subtitle={joinLines(ROLE_OPTIONS[role].label, formatEmail(email))}
 						onPress={() => navigation.navigate("UserDetail", { userId: id })}
 					/>
 				))}
 			</ListCard>
 		</Section>
+	);
+}
+
+function PendingInvites() {
+	const navigation = useNavigation();
+	const { data: invites = [] } = useInvites();
+	if (invites.length === 0) return null;
+	return (
+		<ListCard>
+			<ListRow
+				icon="mail-outline"
+				tone="scheduled"
+				title={formatCount(invites.length, "pending invite")}
+				onPress={() => navigation.navigate("Invites")}
+			/>
+		</ListCard>
 	);
 }
 
@@ -43,11 +61,13 @@ function UserList({ users }) {
 	return (
 		<>
 			<SearchField placeholder="Name or email" value={searchText} onChangeText={setSearchText} />
+			{!searchText && <PendingInvites />}
 			<UserSection title="Active" users={matches.filter((user) => user.active)} />
 			<UserSection title="Deactivated" users={matches.filter((user) => !user.active)} />
 			{matches.length === 0 && (
 				<EmptyState
 					icon="search"
+					tone="neutral"
 					title="No one found"
 					message="Check the spelling, or invite them."
 				>
