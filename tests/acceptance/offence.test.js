@@ -55,6 +55,18 @@ test("check 5: with location denied, a map picker appears in place of GPS", asyn
 	await waitForReport({ offences: [position] });
 });
 
+test("refusing the location prompt offers the map picker", async () => {
+	const device = createTestDevice();
+	device.setPermission("location", "undetermined");
+	device.setPromptResponse("denied");
+	await startInspection({ device });
+
+	await openOffence();
+
+	expect(await screen.findByTestId("position-picker")).toBeOnTheScreen();
+	expect(device.getSetting("permissions").location).toBe("denied");
+});
+
 test("a slow GPS fix offers the map at the report's position", async () => {
 	const { report, device, waitForReport } = await startInspection();
 	device.setPosition(null);
