@@ -24,10 +24,12 @@ class ChangedReport(NamedTuple):
     document: str | None
 
 
-async def list_changed_reports(
-    context: AreaContext, cursor: Cursor, latest_number: int
-) -> list[ChangedReport]:
-    """Return one page of reports after `cursor`."""
+async def list_changed_reports(context: AreaContext, cursor: Cursor) -> list[ChangedReport]:
+    """Return one page of reports after `cursor`.
+
+    The page has no upper bound, so a report that changes during the request is in it, and again
+    in the next delta. A bound would leave that report out of a finished first sync.
+    """
     is_kept = and_(build_visibility_filter(context), build_retention_filter(Report))
     may_be_cached = Report.change_number > cursor.first_sync_number
     if context.actor_role == ActorRole.OPERATOR:
@@ -38,7 +40,6 @@ async def list_changed_reports(
             Report.area_id == context.area_id,
             tuple_(Report.change_number, Report.id)
             > tuple_(literal(cursor.change_number), literal(cursor.report_id)),
-            Report.change_number <= latest_number,
             or_(is_kept, may_be_cached),
         )
         .order_by(Report.change_number, Report.id)
@@ -92,7 +93,7 @@ async def read_delta(context: AreaContext, since: str | None) -> DeltaResponse:
         raise CursorExpiredError("since is ahead of the area's change number")
 
     is_current = (cursor.change_number, cursor.report_id) == (latest_number, MAX_UUID)
-    rows = [] if is_current else await list_changed_reports(context, cursor, latest_number)
+    rows = [] if is_current else await list_changed_reports(context, cursor)
     has_more = len(rows) == PAGE_SIZE
     operations = [] if is_current or has_more else await list_changed_operations(context, cursor)
 

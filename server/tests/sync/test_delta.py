@@ -191,6 +191,21 @@ async def test_delta_returns_a_write_that_was_uncommitted_during_the_previous_re
 
 
 @pytest.mark.usefixtures("small_pages")
+async def test_first_sync_includes_a_report_that_changes_during_the_request(agent, monkeypatch):
+    report = await create_report(agent)
+    list_changed_reports = delta.list_changed_reports
+
+    async def list_reports_after_a_write(*arguments):
+        read_json(await put_sheet(agent, report))
+        return await list_changed_reports(*arguments)
+
+    monkeypatch.setattr(delta, "list_changed_reports", list_reports_after_a_write)
+
+    page = await read_delta(agent)
+
+    assert [record["id"] for record in page["reports"]] == [report["id"]]
+
+
 async def test_delta_reader_misses_no_change_of_concurrent_writers(agent):
     async def write_reports():
         versions = {}
