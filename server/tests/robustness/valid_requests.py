@@ -92,6 +92,7 @@ def build_area_requests(records):
     return {
         "POST /area": SampleRequest(records.new_admin, body=AREA),
         "GET /area": SampleRequest(admin, query={"detail": "full"}),
+        "GET /area/timezones": SampleRequest(admin),
         "PUT /area": SampleRequest(admin, body={**AREA, "version": records.area.version}),
         "POST /area/boundary-preview": SampleRequest(admin, body=RINGS),
         "POST /area/boundary-import": SampleRequest(admin, file=json.dumps(GEOJSON).encode()),
