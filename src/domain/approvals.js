@@ -1,4 +1,10 @@
-const LATE_COLLECTION_NOTICE_MS = 7 * 24 * 60 * 60 * 1000;
+import isEqual from "fast-deep-equal";
+
+import { computePlateKey } from "./duplicates";
+import { isReportOpen } from "./statuses";
+
+const LATE_COLLECTION_VISIBILITY_MS = 7 * 24 * 60 * 60 * 1000;
+const BLANK_HOLD_FIELDS = { hold: null, updatedAt: null, version: null };
 
 /** Returns the submitted reports, the longest waiting first. */
 export function listApprovalQueue(reports) {
@@ -11,12 +17,44 @@ export function listApprovalQueue(reports) {
 export function listLateCollections(reports, now = Date.now()) {
 	return reports.filter(
 		({ collection, hold, endedAt }) =>
-			collection?.isLate && (hold || now - Date.parse(endedAt) < LATE_COLLECTION_NOTICE_MS),
+			collection?.isLate && (hold || now - Date.parse(endedAt) < LATE_COLLECTION_VISIBILITY_MS),
 	);
 }
 
-/** Returns why `user` cannot make `decision` ("own_submission" or "held"), or null. */
-export function findDecisionBlocker(report, user, decision) {
+/** Returns another open report that has `report`'s plate and a hold, or null. */
+export function findHeldDuplicate(report, reports) {
+	const plateKey = computePlateKey(report.sheet?.plate);
+	const isHeldDuplicate = (other) =>
+		other.hold &&
+		other.id !== report.id &&
+		isReportOpen(other) &&
+		computePlateKey(other.sheet?.plate) === plateKey;
+	return (plateKey && reports.find(isHeldDuplicate)) ?? null;
+}
+
+/** Returns why `user` cannot make `decision` ("own_submission", "held" or "plate_held"), or null. */
+export function findDecisionBlocker({ report, heldDuplicate, user, decision }) {
 	if (report.submittedBy === user.id) return "own_submission";
-	return decision === "approved" && report.hold ? "held" : null;
+	if (decision === "rejected") return null;
+	if (report.hold) return "held";
+	return heldDuplicate ? "plate_held" : null;
+}
+
+/** Returns the first case after `report` in the queue that `user` can approve, or null. */
+export function findNextCase(report, reports, user) {
+	const isNext = (other) =>
+		other.id !== report.id &&
+		Date.parse(other.submittedAt) >= Date.parse(report.submittedAt) &&
+		!findDecisionBlocker({
+			report: other,
+			heldDuplicate: findHeldDuplicate(other, reports),
+			user,
+			decision: "approved",
+		});
+	return listApprovalQueue(reports).find(isNext) ?? null;
+}
+
+/** Whether two versions of a report differ in nothing but their hold. */
+export function hasSameEvidence(report, otherReport) {
+	return isEqual({ ...report, ...BLANK_HOLD_FIELDS }, { ...otherReport, ...BLANK_HOLD_FIELDS });
 }

@@ -1,4 +1,11 @@
-import { findDecisionBlocker, listApprovalQueue, listLateCollections } from "./approvals";
+import {
+	findDecisionBlocker,
+	findHeldDuplicate,
+	findNextCase,
+	hasSameEvidence,
+	listApprovalQueue,
+	listLateCollections,
+} from "./approvals";
 
 const USER = { id: "approver" };
 const HOLD = { reasonCode: "reported_stolen" };
@@ -20,7 +27,68 @@ test.each([
 	["rejected", { hold: HOLD }, null],
 	["approved", { submittedBy: "agent" }, null],
 ])("the blocker of %s for %j is %s", (decision, report, expectedBlocker) => {
-	expect(findDecisionBlocker(report, USER, decision)).toBe(expectedBlocker);
+	expect(findDecisionBlocker({ report, user: USER, decision })).toBe(expectedBlocker);
+});
+
+test.each([
+	["approved", "plate_held"],
+	["rejected", null],
+])("the blocker of %s with a held duplicate is %s", (decision, expectedBlocker) => {
+	const heldDuplicate = { hold: HOLD };
+
+	expect(findDecisionBlocker({ report: {}, heldDuplicate, user: USER, decision })).toBe(
+		expectedBlocker,
+	);
+});
+
+test.each([
+	["the same plate, spelled differently", "KX09-RTV", { sheet: { plate: "KX09RTV" } }, true],
+	["another plate", "KX09-RTV", { sheet: { plate: "YP57-OAC" } }, false],
+	["the same placeholder plate", "UNKNOWN", { sheet: { plate: "UNKNOWN" } }, false],
+	["no plate on either", null, { sheet: null }, false],
+	["no hold", "KX09-RTV", { sheet: { plate: "KX09-RTV" }, hold: null }, false],
+	["an ended report", "KX09-RTV", { sheet: { plate: "KX09-RTV" }, status: "collected" }, false],
+])("findHeldDuplicate with %s", (_, plate, otherFields, isMatchExpected) => {
+	const report = { id: "report", status: "submitted", sheet: { plate }, hold: HOLD };
+	const other = { id: "other", status: "inspected", hold: HOLD, ...otherFields };
+
+	expect(findHeldDuplicate(report, [report, other])).toBe(isMatchExpected ? other : null);
+});
+
+describe("findNextCase", () => {
+	const createCase = (day, fields) => ({
+		id: `case-${day}`,
+		status: "submitted",
+		submittedAt: `2027-01-0${day}T09:00:00Z`,
+		...fields,
+	});
+
+	test("skips the cases that the user cannot approve", () => {
+		const reports = [
+			createCase(1),
+			createCase(2, { hold: HOLD }),
+			createCase(3, { submittedBy: USER.id }),
+			createCase(4),
+		];
+
+		expect(findNextCase(reports[0], reports, USER).id).toBe("case-4");
+	});
+
+	test("does not return to an earlier case", () => {
+		const reports = [createCase(1), createCase(2)];
+
+		expect(findNextCase(reports[1], reports, USER)).toBeNull();
+	});
+});
+
+test.each([
+	[{ hold: HOLD }, true],
+	[{ notice: { expiresAt: "2027-01-17T09:00:00Z" } }, false],
+	[{ submittedAt: "2027-01-11T09:00:00Z" }, false],
+])("hasSameEvidence after the change %j is %s", (changes, isSameExpected) => {
+	const report = { version: 4, hold: null, notice: null, submittedAt: "2027-01-10T09:00:00Z" };
+
+	expect(hasSameEvidence({ ...report, ...changes, version: 5 }, report)).toBe(isSameExpected);
 });
 
 test.each([

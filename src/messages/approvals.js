@@ -14,7 +14,15 @@ export const DECISION_OPTIONS = {
 export const DECISION_BLOCKER_MESSAGES = {
 	own_submission: "You submitted this report, so another approver must decide on it.",
 	held: "This vehicle is on hold. Release the hold before you approve.",
+	plate_held: "Another report of this vehicle is on hold. Release that hold before you approve.",
 };
+
+export const DECISION_OFFLINE_MESSAGE = "Offline. Decisions need a connection.";
+
+export function describeDecision(report, decision) {
+	const name = report.sheet?.plate ?? report.address;
+	return decision === "approved" ? `${name} approved` : `${name} sent back to the agent`;
+}
 
 export function formatWaitingTime(submittedAt) {
 	if (Date.now() - Date.parse(submittedAt) < MINUTE_MS) return "Just submitted";

@@ -32,6 +32,10 @@ async function openOnlyCase(user) {
 	return device;
 }
 
+function placeHold(report) {
+	return area.agent.post(`/reports/${report.id}/hold`, { reasonCode: "reported_stolen" });
+}
+
 function uploadNoticePhoto(report) {
 	return area.uploadPhoto(report, { purpose: "notice" });
 }
@@ -122,11 +126,47 @@ test("a decision is disabled offline", async () => {
 test("a vehicle collected while on hold is flagged in the queue", async () => {
 	const report = await area.createReport({ status: "approved" });
 	const operation = await area.createOperation({ reports: [report], status: "in_progress" });
-	await area.agent.post(`/reports/${report.id}/hold`, { reasonCode: "reported_stolen" });
+	await placeHold(report);
 	const outcome = { operationId: operation.id, outcome: "collected" };
 	await area.operator.post(`/reports/${report.id}/outcome`, outcome);
 
 	await openQueue();
 
 	expect(await screen.findByText(/^Collected while on hold ·/)).toBeOnTheScreen();
+});
+
+test("a decision opens the next case of the queue", async () => {
+	await area.createReport({ status: "submitted", address: "5 Quarry Close" });
+	const nextReport = await area.createReport({ status: "submitted", sheet: { plate: "YP57-OAC" } });
+	await openQueue();
+	await pressText("5 Quarry Close");
+
+	await pressButton("Approve");
+	await pressButton(APPROVE_LABEL);
+
+	expect(await screen.findByText(`Review ${nextReport.referenceNumber}`)).toBeOnTheScreen();
+});
+
+test("a held case is released and approved without leaving the review", async () => {
+	const report = await area.createReport({ status: "submitted" });
+	await placeHold(report);
+	await openOnlyCase();
+
+	await pressButton("Release hold");
+	await pressButton("Release this hold");
+	await pressButton("Approve");
+	await pressButton(APPROVE_LABEL);
+
+	await waitForReport(area, report, { status: "approved" });
+});
+
+test("a hold on another report of the plate disables Approve and links to that report", async () => {
+	const heldReport = await area.createReport({ status: "inspected" });
+	await placeHold(heldReport);
+	await area.createReport({ status: "submitted" });
+
+	await openOnlyCase();
+
+	expect(await screen.findByLabelText(`Open report ${heldReport.referenceNumber}`)).toBeEnabled();
+	expect(screen.getByLabelText("Approve")).toBeDisabled();
 });

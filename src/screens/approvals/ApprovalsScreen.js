@@ -10,7 +10,8 @@ import { Screen } from "../../components/layout/Screen";
 import { TabHeader } from "../../components/layout/TabHeader";
 import { listApprovalQueue, listLateCollections } from "../../domain/approvals";
 import { useReports } from "../../hooks/reports/useReports";
-import { useIsOnline } from "../../hooks/sync/useSyncStatus";
+import { useSyncStatus } from "../../hooks/sync/useSyncStatus";
+import { DECISION_OFFLINE_MESSAGE } from "../../messages/approvals";
 import { spacing } from "../../theme/metrics";
 import { CaseHeading } from "./CaseHeading";
 import { EvidenceStrip } from "./EvidenceStrip";
@@ -20,7 +21,7 @@ const ApprovalCard = memo(function ApprovalCard({ report }) {
 	const navigation = useNavigation();
 	return (
 		<Card
-			onPress={() => navigation.navigate("Decision", { reportId: report.id })}
+			onPress={() => navigation.navigate("Decision", { reportId: report.id, opensNextCase: true })}
 			style={styles.card}
 		>
 			<EvidenceStrip report={report} />
@@ -29,9 +30,14 @@ const ApprovalCard = memo(function ApprovalCard({ report }) {
 	);
 });
 
+function describeQueue(caseCount, hasSynced) {
+	if (caseCount > 0) return `${caseCount} waiting · Oldest first`;
+	return hasSynced ? "None waiting" : "Not synced yet";
+}
+
 export function ApprovalsScreen() {
 	const reports = useReports();
-	const isOnline = useIsOnline();
+	const { isOnline, hasSynced } = useSyncStatus();
 	const queue = useMemo(() => listApprovalQueue(reports), [reports]);
 	const lateCollections = <LateCollections reports={listLateCollections(reports)} />;
 	const hasQueue = queue.length > 0;
@@ -41,11 +47,11 @@ export function ApprovalsScreen() {
 			header={
 				<TabHeader
 					title="Approvals"
-					subtitle={hasQueue ? `${queue.length} waiting · Oldest first` : "None waiting"}
+					subtitle={describeQueue(queue.length, hasSynced)}
 					dotTone={isOnline ? "success" : "warning"}
 				/>
 			}
-			offlineMessage="Offline. Decisions need a connection."
+			offlineMessage={DECISION_OFFLINE_MESSAGE}
 			isScrollable={!hasQueue}
 		>
 			{hasQueue ? (

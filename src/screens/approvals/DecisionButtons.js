@@ -3,20 +3,21 @@ import { useNavigation } from "@react-navigation/native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/layout/ButtonRow";
-import { useSession } from "../../context/SessionContext";
-import { findDecisionBlocker } from "../../domain/approvals";
+import { useDecisionBlockers } from "../../hooks/reports/useApprovals";
 import { DECISION_BLOCKER_MESSAGES, DECISION_OPTIONS } from "../../messages/approvals";
 
 /** Reject and Approve for a submitted report. Each opens the Decision screen. */
 export function DecisionButtons({ report }) {
 	const navigation = useNavigation();
-	const { user } = useSession();
-	const approvalBlocker = findDecisionBlocker(report, user, "approved");
+	const blockers = useDecisionBlockers(report);
+	const openDecision = (decision) =>
+		navigation.navigate("Decision", { reportId: report.id, decision }, { merge: true });
+
 	return (
 		<>
-			{approvalBlocker && (
+			{blockers.approved && (
 				<AppText variant="secondary" color="textSecondary" isCentered>
-					{DECISION_BLOCKER_MESSAGES[approvalBlocker]}
+					{DECISION_BLOCKER_MESSAGES[blockers.approved]}
 				</AppText>
 			)}
 			<ButtonRow>
@@ -25,8 +26,8 @@ export function DecisionButtons({ report }) {
 						key={decision}
 						{...option}
 						variant={decision === "approved" ? "primary" : "secondary"}
-						isDisabled={findDecisionBlocker(report, user, decision) !== null}
-						onPress={() => navigation.navigate("Decision", { reportId: report.id, decision })}
+						isDisabled={blockers[decision] !== null}
+						onPress={() => openDecision(decision)}
 					/>
 				))}
 			</ButtonRow>

@@ -2,67 +2,55 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 
-import { Button } from "../../components/Button";
-import { Callout } from "../../components/feedback/Callout";
-import { OnlineButton } from "../../components/feedback/OnlineButton";
-import { DiscardGuard } from "../../components/forms/DiscardGuard";
+import { FormDiscardGuard } from "../../components/forms/FormDiscardGuard";
 import { IconButton } from "../../components/IconButton";
 import { Card } from "../../components/layout/Card";
 import { Screen } from "../../components/layout/Screen";
 import { EvidenceSections } from "../../components/reports/EvidenceSections";
-import { HoldCallout } from "../../components/reports/HoldCallout";
 import { ReportGate } from "../../components/reports/ReportGate";
 import { SiteVisits } from "../../components/reports/SiteVisits";
-import { useSession } from "../../context/SessionContext";
-import { findDecisionBlocker } from "../../domain/approvals";
+import { hasSameEvidence } from "../../domain/approvals";
 import { getNoticeState } from "../../domain/notice";
+import { useNextCaseFinder } from "../../hooks/reports/useApprovals";
 import { useDecideReport } from "../../hooks/reports/useReportWrites";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
-import { DECISION_BLOCKER_MESSAGES, DECISION_OPTIONS } from "../../messages/approvals";
-import { getErrorMessage } from "../../messages/errors";
-import { STATUS_OPTIONS } from "../../messages/options";
+import { DECISION_OFFLINE_MESSAGE, describeDecision } from "../../messages/approvals";
 import { CaseHeading } from "./CaseHeading";
+import { CaseHolds } from "./CaseHolds";
 import { DecisionButtons } from "./DecisionButtons";
 import { DecisionFields } from "./DecisionFields";
+import { DecisionFooter } from "./DecisionFooter";
+import { ReportChangeFooter } from "./ReportChangeFooter";
 
-const SUCCESS_MESSAGES = {
-	approved: "Approved for collection",
-	rejected: "Sent back to the agent",
-};
-
-/** Returns `{title, message}` when the evidence on screen is out of date, or null. */
-function describeChange(report, shownReport) {
-	if (report.status !== "submitted") {
-		return {
-			title: "This report no longer needs a decision",
-			message: `Its status is now ${STATUS_OPTIONS[report.status].label}.`,
-		};
-	}
-	if (report.version === shownReport.version) return null;
-	return {
-		title: "This report has changed",
-		message: "Look at the latest details before you decide. Your note is kept.",
-	};
-}
-
-function DecisionForm({ report, decision }) {
+function DecisionForm({ report, decision, opensNextCase }) {
 	const navigation = useNavigation();
-	const { user } = useSession();
-	// The evidence on screen, and so the version that is sent, changes only when the user asks.
-	const [shownReport, setShownReport] = useState(report);
-	const { isSaved, markSaved } = useLeaveAfterSave();
+	const findNextCase = useNextCaseFinder();
+	const [nextRoute, setNextRoute] = useState(null);
+	const { isSaved, markSaved } = useLeaveAfterSave(nextRoute);
 	const form = useForm({ defaultValues: { note: "", confirmRunningNotice: false } });
-	const decide = useDecideReport(report.id, { successMessage: SUCCESS_MESSAGES[decision] });
+	const decide = useDecideReport(report.id, { successMessage: describeDecision(report, decision) });
+	const [sentVersion, setSentVersion] = useState(null);
+	const isSaving = decide.isRunning || isSaved;
+
+	// The evidence on screen, and so the version that is sent, changes only when the user asks.
+	// A hold is not evidence: it appears and disappears at once.
+	const [shownReport, setShownReport] = useState(report);
+	if (report !== shownReport && hasSameEvidence(report, shownReport)) setShownReport(report);
 	const isSubmitted = report.status === "submitted";
-	const isBusy = decide.isRunning || isSaved;
-	const change = isBusy ? null : describeChange(report, shownReport);
+	const isOutdated = !isSubmitted || report.version !== shownReport.version;
+
 	// The server's clock determines whether the notice has ended.
 	const isNoticeRunning =
 		getNoticeState(shownReport) === "running" || decide.error?.code === "notice_running";
 
-	const submit = form.handleSubmit(async (values) => {
+	const submitDecision = form.handleSubmit(async (values) => {
+		setSentVersion(shownReport.version);
 		const { isSuccess } = await decide.run({ ...values, decision, version: shownReport.version });
-		if (isSuccess) markSaved();
+		if (!isSuccess) return;
+		const nextCase = opensNextCase && findNextCase(shownReport);
+		if (nextCase)
+			setNextRoute({ name: "Decision", params: { reportId: nextCase.id, opensNextCase } });
+		markSaved();
 	});
 
 	function showLatestReport() {
@@ -76,38 +64,22 @@ function DecisionForm({ report, decision }) {
 	}
 
 	function renderFooter() {
-		if (change) {
-			return (
-				<>
-					<Callout tone="warning" {...change} />
-					{isSubmitted ? (
-						<Button label="Show the latest details" icon="refresh" onPress={showLatestReport} />
-					) : (
-						<Button label="Go back" onPress={() => navigation.goBack()} />
-					)}
-				</>
-			);
+		if (isOutdated && !isSaving) {
+			return <ReportChangeFooter report={report} onShowLatest={showLatestReport} />;
 		}
 		if (!decision) return <DecisionButtons report={shownReport} />;
-
-		const blocker = findDecisionBlocker(shownReport, user, decision);
-		const hasError = decide.error && decide.error.code !== "version_conflict";
 		return (
-			<>
-				{blocker && <Callout tone="warning" message={DECISION_BLOCKER_MESSAGES[blocker]} />}
-				{hasError && !blocker && <Callout tone="error" message={getErrorMessage(decide.error)} />}
-				<OnlineButton
-					label={`${DECISION_OPTIONS[decision].label} ${shownReport.sheet?.plate ?? "this vehicle"}`}
-					variant={decision === "approved" ? "primary" : "destructive"}
-					isDisabled={Boolean(blocker)}
-					isLoading={isBusy}
-					onPress={submit}
-				/>
-			</>
+			<DecisionFooter
+				report={shownReport}
+				decision={decision}
+				error={sentVersion === shownReport.version ? decide.error : null}
+				isSaving={isSaving}
+				onSubmit={submitDecision}
+			/>
 		);
 	}
 
-	// The key scrolls back to the top when the fields or new evidence appear there.
+	// The key scrolls back to the top when the fields, a hold or new evidence appear there.
 	return (
 		<Screen
 			key={`${shownReport.version}:${Boolean(decision)}`}
@@ -121,13 +93,13 @@ function DecisionForm({ report, decision }) {
 					}
 				/>
 			}
-			offlineMessage="Offline. Decisions need a connection."
+			offlineMessage={DECISION_OFFLINE_MESSAGE}
 			footer={renderFooter()}
 		>
 			<Card>
 				<CaseHeading report={shownReport} />
 			</Card>
-			{shownReport.hold && <HoldCallout hold={shownReport.hold} />}
+			<CaseHolds report={shownReport} />
 			{decision && (
 				<DecisionFields
 					control={form.control}
@@ -138,17 +110,27 @@ function DecisionForm({ report, decision }) {
 			)}
 			<SiteVisits report={shownReport} />
 			<EvidenceSections report={shownReport} />
-			<DiscardGuard isActive={form.formState.isDirty && isSubmitted && !isSaved} />
+			<FormDiscardGuard control={form.control} isEnabled={isSubmitted && !isSaved} />
 		</Screen>
 	);
 }
 
-/** Without a `decision` parameter it shows the evidence, and the buttons that choose one. */
+/**
+ * Without `decision` it shows the evidence, and the buttons that choose one. With `opensNextCase`,
+ * a saved decision leads to the queue's next case.
+ */
 export function DecisionScreen({ route }) {
-	const { reportId, decision } = route.params;
+	const { reportId, decision, opensNextCase } = route.params;
 	return (
 		<ReportGate reportId={reportId} title="Review">
-			{(report) => <DecisionForm key={reportId} report={report} decision={decision} />}
+			{(report) => (
+				<DecisionForm
+					key={reportId}
+					report={report}
+					decision={decision}
+					opensNextCase={opensNextCase}
+				/>
+			)}
 		</ReportGate>
 	);
 }
