@@ -2,6 +2,7 @@ import { isOperationOpen } from "./statuses";
 
 export const MAX_STOP_COUNT = 30;
 
+const RECENT_TRUCK_COUNT = 4;
 const WITHDRAWN_STOP_STATES = ["held", "removed", "cancelled"];
 
 export function isStopPending(stop) {
@@ -37,6 +38,17 @@ function buildStopView(stop, report, queuedOutcome) {
 	return { ...stop, report, state: acknowledgedOutcome ?? stop.state, isQueued: false };
 }
 
+/** Returns where the operation's latest collection, sent or queued, took its vehicle, or "". */
+function findLastDestination(stops, outcomeItems) {
+	const sentCollections = stops
+		.filter(({ state, isQueued }) => state === "collected" && !isQueued)
+		.map(({ report }) => report?.collection);
+	const collections = [...sentCollections, ...outcomeItems.map(({ payload }) => payload)]
+		.filter((collection) => collection?.destination)
+		.sort((a, b) => Date.parse(a.occurredAt) - Date.parse(b.occurredAt));
+	return collections.at(-1)?.destination ?? "";
+}
+
 /**
  * Returns the operation as the crew sees it, with the queued start and outcomes applied.
  * Each stop gains its `report` (null if it has left the phone), `isQueued`, and its `number` on the
@@ -46,10 +58,9 @@ export function buildOperationView(operation, outboxItems, getReport) {
 	const items = outboxItems.filter(
 		(item) => item.operationId === operation.id && item.state === "pending",
 	);
+	const outcomeItems = items.filter(({ type }) => type === "outcome");
 	const outcomesByReportId = new Map(
-		items
-			.filter(({ type }) => type === "outcome")
-			.map((item) => [item.reportId, item.payload.outcome]),
+		outcomeItems.map(({ reportId, payload }) => [reportId, payload.outcome]),
 	);
 	const stops = operation.stops.map((stop) => ({
 		...buildStopView(stop, getReport(stop.reportId), outcomesByReportId.get(stop.reportId)),
@@ -63,6 +74,7 @@ export function buildOperationView(operation, outboxItems, getReport) {
 		routeStops,
 		pendingStops,
 		queuedCount: items.length,
+		lastDestination: findLastDestination(stops, outcomeItems),
 		isStarted: operation.status !== "planned" || items.some(({ type }) => type === "start"),
 		isFinished: !isOperationOpen(operation) || pendingStops.length === 0,
 	};
@@ -81,10 +93,25 @@ export function moveId(ids, id, offset) {
 	return [...otherIds.slice(0, index), id, ...otherIds.slice(index)];
 }
 
-/** Whether `report` can be chosen in the form of `operation`, which is null for a new one. */
-export function isCandidate(report, operation) {
-	const stop = operation && findStop(operation, report.id);
-	return isSchedulable(report) || stop?.state === "pending";
+/** Returns what the form of `operation`, null for a new one, can choose from, the oldest first. */
+export function listCandidates(reports, operation) {
+	const pendingIds = operation?.pendingStops.map(({ reportId }) => reportId) ?? [];
+	return reports
+		.filter((report) => isSchedulable(report) || pendingIds.includes(report.id))
+		.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+}
+
+/** Returns `reportIds` followed by as many new `addedIds` as an operation has room for. */
+export function appendReportIds(reportIds, addedIds) {
+	return [...new Set([...reportIds, ...addedIds])].slice(0, MAX_STOP_COUNT);
+}
+
+/** Returns the distinct truck labels of `operations`, the most recently changed first. */
+export function listRecentTrucks(operations) {
+	const truckLabels = [...operations]
+		.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
+		.map(({ truckLabel }) => truckLabel);
+	return [...new Set(truckLabels)].slice(0, RECENT_TRUCK_COUNT);
 }
 
 /** Returns a stop for each of a form's `reportIds`. One that cannot be saved is "unavailable". */

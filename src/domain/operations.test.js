@@ -1,4 +1,12 @@
-import { applyPartialOrder, buildDraftStops, buildOperationView, moveId } from "./operations";
+import {
+	appendReportIds,
+	applyPartialOrder,
+	buildDraftStops,
+	buildOperationView,
+	listRecentTrucks,
+	MAX_STOP_COUNT,
+	moveId,
+} from "./operations";
 
 const STOP_TIME = "2027-01-10T09:00:00Z";
 const EARLIER_TIME = "2027-01-10T08:00:00Z";
@@ -32,6 +40,14 @@ describe("buildOperationView", () => {
 
 	test("a queued outcome for the last pending stop finishes the operation", () => {
 		expect(buildView({ items: [createOutcomeItem("not_found")] }).isFinished).toBe(true);
+	});
+
+	test("the last destination is that of the latest collection, sent or queued", () => {
+		const report = { collection: { destination: "North pound", occurredAt: EARLIER_TIME } };
+		const payload = { outcome: "collected", destination: "South yard", occurredAt: LATER_TIME };
+		const items = [{ type: "outcome", reportId: "other", payload }];
+
+		expect(buildView({ state: "collected", report, items }).lastDestination).toBe("South yard");
 	});
 
 	test("a refused outcome leaves its stop pending", () => {
@@ -81,4 +97,24 @@ test.each([
 	[1, ["a", "c", "b"]],
 ])("moveId by %i", (offset, expectedIds) => {
 	expect(moveId(["a", "b", "c"], "b", offset)).toEqual(expectedIds);
+});
+
+test("appendReportIds keeps the existing order and adds no id twice", () => {
+	expect(appendReportIds(["c", "a"], ["a", "b", "c"])).toEqual(["c", "a", "b"]);
+});
+
+test("appendReportIds stops at the maximum stop count", () => {
+	const addedIds = Array.from({ length: MAX_STOP_COUNT }, (_, index) => `report-${index}`);
+
+	expect(appendReportIds(["first"], addedIds)).toHaveLength(MAX_STOP_COUNT);
+});
+
+test("listRecentTrucks names each truck once, the most recent first", () => {
+	const operations = [
+		{ truckLabel: "Crane 1", updatedAt: EARLIER_TIME },
+		{ truckLabel: "Flatbed 2", updatedAt: STOP_TIME },
+		{ truckLabel: "Crane 1", updatedAt: LATER_TIME },
+	];
+
+	expect(listRecentTrucks(operations)).toEqual(["Crane 1", "Flatbed 2"]);
 });

@@ -21,6 +21,7 @@ export const OPERATION_ERROR_MESSAGES = {
 	invalid_status: "The operation has ended, or one of its vehicles is no longer available.",
 	not_found: "One of the vehicles is no longer available.",
 	report_held: "One of the vehicles has been put on hold.",
+	plate_held: "Another report of this vehicle is on hold. Ask an approver to release it.",
 };
 
 export const OPERATION_FIELD_ERROR_MESSAGES = {
@@ -29,6 +30,8 @@ export const OPERATION_FIELD_ERROR_MESSAGES = {
 };
 
 export const CREW_OFFLINE_MESSAGE = "Offline. New holds can't reach this phone.";
+
+export const PLANNING_OFFLINE_MESSAGE = "Offline. Planning needs a connection.";
 
 export const UNAVAILABLE_VEHICLE_LABEL = "Report no longer available";
 
@@ -67,6 +70,12 @@ export function describeWithdrawal({ state, report }) {
 	if (state === "cancelled") return "The operation was cancelled.";
 	if (!report?.hold) return "This vehicle was put on hold.";
 	return `On hold: ${joinParts(HOLD_REASON_OPTIONS[report.hold.reasonCode].label, report.hold.note)}`;
+}
+
+/** Names the vehicle that a 409 `plate_held` refers to. */
+export function describeHeldPlate({ fieldErrors }) {
+	const plate = fieldErrors[0].params.plate;
+	return `Another report of ${plate} is on hold. Remove this stop, or ask an approver to release the hold.`;
 }
 
 export function describeCollectionFailure({ reasonCode, note }) {

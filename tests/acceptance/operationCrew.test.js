@@ -76,6 +76,17 @@ test("a collection records its photo and destination", async () => {
 	});
 });
 
+test("a collection offers the previous collection's destination", async () => {
+	const { area, reports, operation } = await openNewOperation(2, "in_progress");
+	const outcome = { operationId: operation.id, outcome: "collected", destination: "North pound" };
+	await area.operator.post(`/reports/${reports[0].id}/outcome`, outcome);
+	await screen.findByText("Next stop · 2 of 2");
+
+	await pressLabel("Collected");
+
+	expect(await screen.findByLabelText("Taken to (optional)")).toHaveDisplayValue("North pound");
+});
+
 test("Could not collect returns the report to approved with its reason", async () => {
 	const { area, reports } = await openNewOperation(2, "in_progress");
 

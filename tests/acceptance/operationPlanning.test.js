@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
 	createAreaWithVehicles,
@@ -24,7 +24,7 @@ async function openNewForm(area) {
 	await fillField("Truck", "Flatbed 4");
 }
 
-async function createOperation(area) {
+async function submitNewOperation(area) {
 	await pressButton("Create operation");
 	await screen.findByLabelText("Start operation");
 	return (await area.operator.get("/operations"))[0];
@@ -37,7 +37,7 @@ test("check 9: an operation with three approved reports schedules them", async (
 	await pressButton("Choose vehicles");
 	for (const { sheet } of reports) await pressLabel(new RegExp(`^${sheet.plate} `));
 	await pressButton("Done");
-	await createOperation(area);
+	await submitNewOperation(area);
 
 	const savedReports = await Promise.all(reports.map(area.getReport));
 	expect(savedReports.map(({ status }) => status)).toEqual(Array(3).fill("scheduled"));
@@ -53,7 +53,46 @@ test("stops chosen on the map are saved in the order of the taps", async () => {
 	await pressLabel(reports[0].address);
 	await pressButton("Done");
 
-	expect((await createOperation(area)).reportIds).toEqual([reports[1].id, reports[0].id]);
+	expect((await submitNewOperation(area)).reportIds).toEqual([reports[1].id, reports[0].id]);
+});
+
+test("Select all chooses the vehicles that match the search", async () => {
+	const { area, reports } = await createAreaWithVehicles(2);
+	await openNewForm(area);
+
+	await pressButton("Choose vehicles");
+	fireEvent.changeText(await screen.findByPlaceholderText("Plate or street"), "alder");
+	await pressButton("Select all");
+	await pressButton("Done");
+
+	expect((await submitNewOperation(area)).reportIds).toEqual([reports[1].id]);
+});
+
+test("a recent truck is chosen with one tap", async () => {
+	const { area, reports } = await createAreaWithVehicles(1);
+	await area.createOperation({ reports, truckLabel: "Crane 1" });
+	await openOperationsTab(area);
+	await screen.findByText("Crane 1");
+	await pressButton("New operation");
+
+	await pressLabel("Crane 1");
+
+	await waitFor(() => expect(screen.getByLabelText("Truck")).toHaveDisplayValue("Crane 1"));
+});
+
+test("a vehicle that is held under another report is named under the stops", async () => {
+	const { area, reports } = await createAreaWithVehicles(1);
+	const duplicate = await area.createReport({ status: "inspected", sheet: { plate: "FG58-WSE" } });
+	await area.agent.post(`/reports/${duplicate.id}/hold`, { reasonCode: "owner_objection" });
+	await area.approver.delete(`/reports/${reports[0].id}/hold`);
+	await openNewForm(area);
+	await pressButton("Choose vehicles");
+	await pressButton("Select all");
+	await pressButton("Done");
+
+	await pressButton("Create operation");
+
+	expect(await screen.findByText(/^Another report of FG58-WSE is on hold/)).toBeOnTheScreen();
 });
 
 test("an operation without a vehicle is refused under the field", async () => {

@@ -3,10 +3,7 @@ import { useState } from "react";
 
 import { useAdapters } from "../../context/ServicesContext";
 import { EDITABLE_FIELDS } from "../../domain/records";
-import { getErrorMessage } from "../../messages/errors";
-import { OPERATION_ERROR_MESSAGES } from "../../messages/operations";
 import { pickFields } from "../../utils/objects";
-import { showErrorToast } from "../../utils/toasts";
 import { useOperation } from "./useOperations";
 import { useSaveOperation } from "./useSaveOperation";
 
@@ -28,12 +25,11 @@ export function useOperationEditor(operationId) {
 	const action = useSaveOperation({ successMessage: "Operation saved", showsErrorToast: false });
 
 	async function saveOnBase(plan, currentBase) {
-		const outcome = await action.run({ id, version: currentBase?.version, ...plan });
-		const { error } = outcome;
+		const attempt = await action.run({ id, version: currentBase?.version, ...plan });
+		const { error } = attempt;
 		if (error?.code !== "version_conflict") {
 			setConflict(null);
-			if (error) showErrorToast(getErrorMessage(error, OPERATION_ERROR_MESSAGES));
-			return outcome;
+			return attempt;
 		}
 
 		const theirs = error.currentRecord;
@@ -45,10 +41,11 @@ export function useOperationEditor(operationId) {
 			return saveOnBase(plan, theirs);
 		}
 		setConflict({ base: currentBase, mine: plan, theirs });
-		return outcome;
+		return attempt;
 	}
 
 	return {
+		id,
 		operation,
 		base,
 		conflict,

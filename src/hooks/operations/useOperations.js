@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from "react";
 
 import { useWorkspace } from "../../context/SessionContext";
-import { buildOperationView, findStop } from "../../domain/operations";
+import { buildOperationView } from "../../domain/operations";
 import { isOperationOpen } from "../../domain/statuses";
 import { useOutboxItems } from "../sync/useOutbox";
 
@@ -25,8 +25,7 @@ export function useOperation(operationId) {
 
 /** Returns the open operation whose route has the report, or null. */
 export function useReportOperation(reportId) {
-	const operations = useOperations().filter(
-		(operation) => isOperationOpen(operation) && findStop(operation, reportId)?.number,
-	);
-	return operations[0] ?? null;
+	const hasReport = (operation) =>
+		isOperationOpen(operation) && operation.reportIds.includes(reportId);
+	return useOperations().find(hasReport) ?? null;
 }

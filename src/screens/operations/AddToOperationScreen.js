@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Callout } from "../../components/feedback/Callout";
+import { EmptyState } from "../../components/feedback/EmptyState";
 import { OnlineButton } from "../../components/feedback/OnlineButton";
 import { ChoiceList } from "../../components/forms/ChoiceList";
 import { Card } from "../../components/layout/Card";
@@ -15,8 +15,13 @@ import { sortBySchedule } from "../../domain/schedule";
 import { useOperations } from "../../hooks/operations/useOperations";
 import { useSaveOperation } from "../../hooks/operations/useSaveOperation";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
+import { getErrorMessage } from "../../messages/errors";
 import { formatCount, joinParts } from "../../messages/format";
-import { formatSchedule, OPERATION_ERROR_MESSAGES } from "../../messages/operations";
+import {
+	formatSchedule,
+	OPERATION_ERROR_MESSAGES,
+	PLANNING_OFFLINE_MESSAGE,
+} from "../../messages/operations";
 import { OPERATION_STATUS_OPTIONS } from "../../messages/options";
 
 const TITLE = "Add to operation";
@@ -38,11 +43,11 @@ function buildOption(operation) {
 function OperationChoice({ report }) {
 	const navigation = useNavigation();
 	const operations = sortBySchedule(useOperations().filter(canAddStop));
-	const [selectedId, setSelectedId] = useState(null);
+	const [selectedId, setSelectedId] = useState(operations.length === 1 ? operations[0].id : null);
 	const selectedOperation = operations.find(({ id }) => id === selectedId);
 	const save = useSaveOperation({
 		successMessage: "Added to the operation",
-		errorMessages: OPERATION_ERROR_MESSAGES,
+		showsErrorToast: false,
 	});
 	const { isSaved, markSaved } = useLeaveAfterSave();
 	const isBusy = save.isRunning || isSaved;
@@ -56,6 +61,9 @@ function OperationChoice({ report }) {
 
 	const footer = isAvailable && (
 		<>
+			{save.error && (
+				<Callout tone="error" message={getErrorMessage(save.error, OPERATION_ERROR_MESSAGES)} />
+			)}
 			<Button
 				label="New operation"
 				icon="add"
@@ -74,7 +82,7 @@ function OperationChoice({ report }) {
 	);
 
 	return (
-		<Screen title={TITLE} footer={footer} offlineMessage="Offline. Planning needs a connection.">
+		<Screen title={TITLE} footer={footer} offlineMessage={PLANNING_OFFLINE_MESSAGE}>
 			<Card>
 				<ReportSummary report={report} />
 			</Card>
@@ -82,9 +90,11 @@ function OperationChoice({ report }) {
 				<Callout tone="warning" message="This vehicle has just been scheduled or put on hold." />
 			)}
 			{isAvailable && operations.length === 0 && (
-				<AppText color="textSecondary" isCentered>
-					No open operation has room for it. Plan a new one.
-				</AppText>
+				<EmptyState
+					icon="calendar-outline"
+					title="No operation to add it to"
+					message="Plan a new one that starts with this vehicle."
+				/>
 			)}
 			{isAvailable && operations.length > 0 && (
 				<Card>

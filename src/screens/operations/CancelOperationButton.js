@@ -4,13 +4,18 @@ import { ConfirmSheet } from "../../components/feedback/ConfirmSheet";
 import { OnlineButton } from "../../components/feedback/OnlineButton";
 import { useSaveOperation } from "../../hooks/operations/useSaveOperation";
 import { formatCount } from "../../messages/format";
-import { formatSchedule, OPERATION_ERROR_MESSAGES } from "../../messages/operations";
+import {
+	formatSchedule,
+	formatStopName,
+	OPERATION_ERROR_MESSAGES,
+} from "../../messages/operations";
 
 export function CancelOperationButton({ operation }) {
 	const [isConfirming, setIsConfirming] = useState(false);
 	const save = useSaveOperation({ successMessage: "Operation cancelled", showsErrorToast: false });
 	const { id, version, truckLabel, pendingStops } = operation;
 	const vehicleCount = formatCount(pendingStops.length, "vehicle");
+	const vehicleNames = pendingStops.map(({ report }) => formatStopName(report)).join(", ");
 
 	return (
 		<>
@@ -24,7 +29,7 @@ export function CancelOperationButton({ operation }) {
 			{isConfirming && (
 				<ConfirmSheet
 					title="Cancel this operation?"
-					message={`${truckLabel}, ${formatSchedule(operation)}. ${vehicleCount} will return to Approved. Recorded outcomes are kept.`}
+					message={`${truckLabel}, ${formatSchedule(operation)}. ${vehicleCount} will return to Approved: ${vehicleNames}. Recorded outcomes are kept.`}
 					confirmLabel="Yes, cancel it"
 					cancelLabel="Keep operation"
 					isDestructive

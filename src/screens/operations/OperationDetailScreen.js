@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useAnimatedRef } from "react-native-reanimated";
 
 import { Button } from "../../components/Button";
@@ -70,10 +70,15 @@ function OperationDetail({ operation }) {
 	const openedStop = [...routeStops, ...formerStops].find((stop) => stop.reportId === openedId);
 	const openStop = (stop) => setOpenedId(stop.reportId);
 
+	// The footer acts on the next stop, so a new one must be on screen.
+	const nextReportId = nextStop?.reportId;
+	useEffect(() => {
+		scrollRef.current?.scrollTo({ y: 0 });
+	}, [nextReportId, scrollRef]);
+
 	function chooseOpenedStop() {
 		setChosenId(openedId);
 		setOpenedId(null);
-		scrollRef.current?.scrollTo({ y: 0 });
 	}
 
 	function applyShortestOrder(reportIds) {
@@ -129,7 +134,7 @@ function OperationDetail({ operation }) {
 				</Section>
 			)}
 			{!operation.isFinished && <CancelOperationButton operation={operation} />}
-			{openedStop?.report && (
+			{openedStop && (
 				<StopSheet
 					operation={operation}
 					stop={openedStop}

@@ -1,20 +1,28 @@
-import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useAnimatedRef } from "react-native-reanimated";
 
+import { Button } from "../../components/Button";
 import { Callout } from "../../components/feedback/Callout";
 import { OnlineButton } from "../../components/feedback/OnlineButton";
-import { DiscardGuard } from "../../components/forms/DiscardGuard";
+import { FormDiscardGuard } from "../../components/forms/FormDiscardGuard";
 import { FormField } from "../../components/forms/FormField";
 import { Screen } from "../../components/layout/Screen";
-import { buildDraftStops, isCandidate, MAX_STOP_COUNT } from "../../domain/operations";
+import { buildDraftStops, listCandidates, MAX_STOP_COUNT } from "../../domain/operations";
 import { getDefaultSchedule } from "../../domain/schedule";
 import { isOperationOpen } from "../../domain/statuses";
 import { pickPlan, useOperationEditor } from "../../hooks/operations/useOperationEditor";
 import { useReports } from "../../hooks/reports/useReports";
 import { useAreaClock } from "../../hooks/useAreaClock";
-import { OPERATION_FIELD_ERROR_MESSAGES } from "../../messages/operations";
+import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
+import { getErrorMessage } from "../../messages/errors";
+import {
+	describeHeldPlate,
+	OPERATION_ERROR_MESSAGES,
+	OPERATION_FIELD_ERROR_MESSAGES,
+	PLANNING_OFFLINE_MESSAGE,
+} from "../../messages/operations";
 import { applyFieldErrors } from "../../utils/forms";
+import { showErrorToast } from "../../utils/toasts";
 import { OperationConflict } from "./OperationConflict";
 import { PlanFields } from "./PlanFields";
 import { StopsField } from "./StopsField";
@@ -25,13 +33,21 @@ function validateStops(stops) {
 	return !unavailableStop || `Remove stop ${unavailableStop.number}: it is no longer available`;
 }
 
+function showSaveError(form, error) {
+	if (error.code === "plate_held") {
+		form.setError("reportIds", { message: describeHeldPlate(error) }, { shouldFocus: true });
+	} else if (!applyFieldErrors(form, error, OPERATION_FIELD_ERROR_MESSAGES)) {
+		showErrorToast(getErrorMessage(error, OPERATION_ERROR_MESSAGES));
+	}
+}
+
 export function OperationFormScreen({ navigation, route }) {
 	const { operationId, reportIds: initialReportIds = [] } = route.params ?? {};
 	const clock = useAreaClock();
 	const reports = useReports();
 	const scrollRef = useAnimatedRef();
 	const editor = useOperationEditor(operationId);
-	const { operation, base, conflict, isSaving } = editor;
+	const { operation, base, conflict } = editor;
 	const form = useForm({
 		defaultValues: base
 			? pickPlan(base)
@@ -39,20 +55,15 @@ export function OperationFormScreen({ navigation, route }) {
 	});
 	const { control } = form;
 	const reportIds = useWatch({ control, name: "reportIds" });
-	const [savedId, setSavedId] = useState(null);
-	const discardGuard = <DiscardGuard isActive={form.formState.isDirty && !savedId} />;
-	const hasEnded = Boolean(operation) && !isOperationOpen(operation) && !isSaving && !savedId;
+	const detailRoute = { name: "OperationDetail", params: { operationId: editor.id } };
+	const { isSaved, markSaved } = useLeaveAfterSave(operationId ? null : detailRoute);
+	const isSaving = editor.isSaving || isSaved;
+	const hasEnded = Boolean(operation) && !isOperationOpen(operation) && !isSaving;
+	const discardGuard = <FormDiscardGuard control={control} isEnabled={!isSaved && !hasEnded} />;
 
-	// It leaves after the render that turns the guard off.
-	useEffect(() => {
-		if (!savedId) return;
-		if (operationId) navigation.goBack();
-		else navigation.replace("OperationDetail", { operationId: savedId });
-	}, [savedId, operationId, navigation]);
-
-	function finishSave({ isSuccess, result, error }) {
-		if (isSuccess) setSavedId(result.id);
-		else applyFieldErrors(form, error, OPERATION_FIELD_ERROR_MESSAGES);
+	function finishSave({ isSuccess, error }) {
+		if (isSuccess) markSaved();
+		else if (error && error.code !== "version_conflict") showSaveError(form, error);
 	}
 
 	async function saveChoices(plan) {
@@ -68,23 +79,27 @@ export function OperationFormScreen({ navigation, route }) {
 			</>
 		);
 	}
+
+	const footer = hasEnded ? (
+		<>
+			<Callout tone="warning" message="This operation has ended, so it can't be changed." />
+			<Button label="Go back" onPress={() => navigation.goBack()} />
+		</>
+	) : (
+		<OnlineButton
+			label={operationId ? "Save operation" : "Create operation"}
+			isLoading={isSaving}
+			onPress={form.handleSubmit(async (plan) => finishSave(await editor.savePlan(plan)))}
+		/>
+	);
+
 	return (
 		<Screen
 			ref={scrollRef}
 			title={operationId ? "Edit operation" : "New operation"}
-			offlineMessage="Offline. Planning needs a connection."
-			footer={
-				<OnlineButton
-					label={operationId ? "Save operation" : "Create operation"}
-					isLoading={isSaving}
-					isDisabled={hasEnded}
-					onPress={form.handleSubmit(async (plan) => finishSave(await editor.savePlan(plan)))}
-				/>
-			}
+			offlineMessage={PLANNING_OFFLINE_MESSAGE}
+			footer={footer}
 		>
-			{hasEnded && (
-				<Callout tone="warning" message="This operation has ended, so it can't be changed." />
-			)}
 			<PlanFields control={control} today={clock.date} />
 			<FormField
 				as={StopsField}
@@ -93,9 +108,7 @@ export function OperationFormScreen({ navigation, route }) {
 				label={`Stops · ${reportIds.length} of ${MAX_STOP_COUNT}`}
 				hint={reportIds.length > 1 ? "Drag to reorder, or tap a stop to move it." : undefined}
 				stops={buildDraftStops(reportIds, operation, reports)}
-				candidates={reports
-					.filter((report) => isCandidate(report, operation))
-					.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt))}
+				candidates={listCandidates(reports, operation)}
 				scrollRef={scrollRef}
 				rules={{ validate: (ids) => validateStops(buildDraftStops(ids, operation, reports)) }}
 			/>

@@ -14,7 +14,9 @@ import { sortBySchedule } from "../../domain/schedule";
 import { isOperationOpen } from "../../domain/statuses";
 import { useOperations } from "../../hooks/operations/useOperations";
 import { useReports } from "../../hooks/reports/useReports";
+import { useSyncStatus } from "../../hooks/sync/useSyncStatus";
 import { formatCount } from "../../messages/format";
+import { CREW_OFFLINE_MESSAGE } from "../../messages/operations";
 import { spacing } from "../../theme/metrics";
 import { OperationList } from "./OperationList";
 
@@ -35,6 +37,7 @@ const EMPTY_STATES = {
 
 export function OperationsScreen({ navigation }) {
 	const [period, setPeriod] = useState("upcoming");
+	const { hasSynced } = useSyncStatus();
 	const allOperations = sortBySchedule(useOperations());
 	const schedulableCount = useReports().filter(isSchedulable).length;
 	const operations =
@@ -46,7 +49,11 @@ export function OperationsScreen({ navigation }) {
 	const header = (
 		<TabHeader
 			title="Operations"
-			subtitle={`${formatCount(schedulableCount, "vehicle")} ready to schedule`}
+			subtitle={
+				hasSynced
+					? `${formatCount(schedulableCount, "vehicle")} ready to schedule`
+					: "Not synced yet"
+			}
 			dotTone={schedulableCount > 0 ? "approved" : "neutral"}
 		>
 			<View style={styles.periods}>
@@ -61,7 +68,7 @@ export function OperationsScreen({ navigation }) {
 	);
 
 	return (
-		<Screen header={header} isScrollable={false}>
+		<Screen header={header} offlineMessage={CREW_OFFLINE_MESSAGE} isScrollable={false}>
 			{operations.length > 0 ? (
 				<>
 					<OperationList

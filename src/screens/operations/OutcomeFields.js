@@ -12,7 +12,6 @@ export function OutcomeFields({ outcome, control }) {
 	if (outcome === "collected") {
 		return (
 			<Card>
-				<FormField as={PhotoField} control={control} name="photo" label="Photo (optional)" />
 				<FormField
 					control={control}
 					name="destination"
@@ -21,6 +20,7 @@ export function OutcomeFields({ outcome, control }) {
 					placeholder="Pound or yard"
 					returnKeyType="done"
 				/>
+				<FormField as={PhotoField} control={control} name="photo" label="Photo (optional)" />
 			</Card>
 		);
 	}

@@ -5,9 +5,11 @@ import { useForm } from "react-hook-form";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Callout } from "../../components/feedback/Callout";
-import { DiscardGuard } from "../../components/forms/DiscardGuard";
+import { FormDiscardGuard } from "../../components/forms/FormDiscardGuard";
+import { Card } from "../../components/layout/Card";
 import { Screen } from "../../components/layout/Screen";
 import { ReportGate } from "../../components/reports/ReportGate";
+import { ReportSummary } from "../../components/reports/ReportSummary";
 import { findStop, isStopPending, isStopWithdrawn } from "../../domain/operations";
 import { useRecordOutcome } from "../../hooks/operations/useRecordOutcome";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
@@ -39,8 +41,6 @@ const OUTCOME_TEXTS = {
 	},
 };
 
-const EMPTY_VALUES = { photo: null, destination: "", reasonCode: null, note: "" };
-
 function StopChangedCallout({ stop }) {
 	if (isStopWithdrawn(stop)) {
 		return <Callout tone="error" title="Leave this vehicle" message={describeWithdrawal(stop)} />;
@@ -49,13 +49,17 @@ function StopChangedCallout({ stop }) {
 	return <Callout tone="warning" message={message} />;
 }
 
-function OutcomeForm({ operationId, stop, report, outcome }) {
+function OutcomeForm({ operation, report, outcome }) {
 	const navigation = useNavigation();
-	const { control, handleSubmit, formState } = useForm({ defaultValues: EMPTY_VALUES });
+	const stop = findStop(operation, report.id);
+	const destination = outcome === "collected" ? operation.lastDestination : "";
+	const { control, handleSubmit } = useForm({
+		defaultValues: { photo: null, destination, reasonCode: null, note: "" },
+	});
 	const { title, prompt, getConfirmLabel } = OUTCOME_TEXTS[outcome];
 	const name = formatStopName(report);
 	const record = useRecordOutcome(
-		{ operationId, reportId: report.id },
+		{ operationId: operation.id, reportId: report.id },
 		{ successMessage: `${name}: ${STOP_STATE_OPTIONS[outcome].label.toLowerCase()}` },
 	);
 	const [isLateCollection, setIsLateCollection] = useState(false);
@@ -64,7 +68,7 @@ function OutcomeForm({ operationId, stop, report, outcome }) {
 	const allowsLateCollection = outcome === "collected" && stop.state !== "collected";
 	const isBlocked = hasStopChanged && !(allowsLateCollection && isLateCollection);
 
-	const submit = handleSubmit(async (values) => {
+	const submitOutcome = handleSubmit(async (values) => {
 		const { isSuccess } = await record.run({ outcome, ...values });
 		if (isSuccess) markSaved();
 	});
@@ -87,7 +91,7 @@ function OutcomeForm({ operationId, stop, report, outcome }) {
 			label={getConfirmLabel(report.sheet?.plate ?? "this vehicle")}
 			variant={outcome === "not_found" || isLateCollection ? "destructive" : "primary"}
 			isLoading={record.isRunning || isSaved}
-			onPress={submit}
+			onPress={submitOutcome}
 		/>
 	);
 
@@ -106,9 +110,15 @@ function OutcomeForm({ operationId, stop, report, outcome }) {
 						: prompt}
 				</AppText>
 			)}
-			<VehicleIdentity report={report} />
+			{outcome === "collection_failed" ? (
+				<Card>
+					<ReportSummary report={report} badge={null} />
+				</Card>
+			) : (
+				<VehicleIdentity report={report} />
+			)}
 			{!isBlocked && <OutcomeFields outcome={outcome} control={control} />}
-			<DiscardGuard isActive={formState.isDirty && !isBlocked && !isSaved} />
+			<FormDiscardGuard control={control} isEnabled={!isBlocked && !isSaved} />
 		</Screen>
 	);
 }
@@ -120,14 +130,7 @@ export function OutcomeScreen({ route }) {
 		<OperationGate operationId={operationId}>
 			{(operation) => (
 				<ReportGate reportId={reportId} title={OUTCOME_TEXTS[outcome].title}>
-					{(report) => (
-						<OutcomeForm
-							operationId={operationId}
-							stop={findStop(operation, reportId)}
-							report={report}
-							outcome={outcome}
-						/>
-					)}
+					{(report) => <OutcomeForm operation={operation} report={report} outcome={outcome} />}
 				</ReportGate>
 			)}
 		</OperationGate>

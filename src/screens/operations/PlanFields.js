@@ -10,7 +10,7 @@ import { Row } from "../../components/layout/Row";
 import { crossesMidnight, serializeDate } from "../../domain/schedule";
 import { formatTime } from "../../messages/format";
 import { OPERATION_FIELD_ERROR_MESSAGES } from "../../messages/operations";
-import { requireText } from "../../utils/forms";
+import { TruckField } from "./TruckField";
 
 function DateField({ value, onChange, today, ...fieldProps }) {
 	return (
@@ -64,15 +64,7 @@ export function PlanFields({ control, today }) {
 					rules={{ validate: validateWindowEnd }}
 				/>
 			</Row>
-			<FormField
-				control={control}
-				name="truckLabel"
-				label="Truck"
-				icon="bus-outline"
-				placeholder="Name or number"
-				returnKeyType="done"
-				rules={requireText("Enter the truck's name or number")}
-			/>
+			<TruckField control={control} />
 			<FormField
 				control={control}
 				name="crewNote"

@@ -20,7 +20,8 @@ function RemovalConfirmation({ operation, stop, onClose }) {
 	async function removeStop() {
 		const reportIds = operation.reportIds.filter((reportId) => reportId !== stop.reportId);
 		const { id, version } = operation;
-		if ((await save.run({ id, version, reportIds })).isSuccess) onClose();
+		const { isSuccess } = await save.run({ id, version, reportIds });
+		if (isSuccess) onClose();
 	}
 
 	return (
@@ -69,7 +70,7 @@ export function StopSheet({ operation, stop, isNext, movableIds, onChoose, onReo
 		{ label: "Open report", icon: "document-text", onPress: () => openRoute("ReportDetail") },
 		isStopWithdrawn(stop) &&
 			operation.isStarted &&
-			stop.report.status !== "collected" && {
+			stop.report?.status !== "collected" && {
 				label: "Already on the truck",
 				icon: "alert-circle",
 				tone: "warning",
@@ -94,7 +95,14 @@ export function StopSheet({ operation, stop, isNext, movableIds, onChoose, onReo
 	return (
 		<ModalSheet title={stop.number ? `Stop ${stop.number}` : "Former stop"} onClose={onClose}>
 			{isStopWithdrawn(stop) && <Callout tone="warning" message={describeWithdrawal(stop)} />}
-			<StopActions stop={stop} actions={actions} />
+			{stop.report ? (
+				<StopActions stop={stop} actions={actions} />
+			) : (
+				<AppText color="textSecondary">
+					This report is no longer available to crews. If the vehicle is already on the truck, phone
+					an approver.
+				</AppText>
+			)}
 		</ModalSheet>
 	);
 }
