@@ -27,12 +27,14 @@ export function useFilteredReports(filter) {
 export function useShareReportsCsv() {
 	const { api } = useWorkspace();
 	const shareDocument = useShareDocument();
-	return useAction((dateRange) =>
-		shareDocument({
-			fileName: `reports-${dateRange.startDate}-to-${dateRange.endDate}.csv`,
-			mimeType: "text/csv",
-			title: "Reports export",
-			download: (path) => api.insights.downloadReportsCsv(dateRange, path),
-		}),
+	return useAction(
+		(dateRange) =>
+			shareDocument({
+				fileName: `reports-${dateRange.startDate}-to-${dateRange.endDate}.csv`,
+				mimeType: "text/csv",
+				title: "Reports export",
+				download: (path) => api.insights.downloadReportsCsv(dateRange, path),
+			}),
+		{ showsErrorToast: false },
 	);
 }

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Chip } from "../../components/Chip";
+import { Callout } from "../../components/feedback/Callout";
 import { OnlineButton } from "../../components/feedback/OnlineButton";
 import { DateTimeField } from "../../components/forms/DateTimeField";
 import { Card } from "../../components/layout/Card";
@@ -17,6 +18,7 @@ import { createDateRanges } from "../../domain/insights";
 import { serializeDate } from "../../domain/schedule";
 import { useShareReportsCsv } from "../../hooks/reports/useInsights";
 import { useAreaClock } from "../../hooks/useAreaClock";
+import { getErrorMessage } from "../../messages/errors";
 import { DATE_RANGE_LABELS } from "../../messages/insights";
 
 export function ExportReportsScreen() {
@@ -29,14 +31,20 @@ export function ExportReportsScreen() {
 	const shareCsv = useShareReportsCsv();
 
 	const footer = (
-		<OnlineButton
-			label="Share spreadsheet"
-			icon="share-outline"
-			isLoading={shareCsv.isRunning}
-			onPress={() =>
-				shareCsv.run({ startDate: serializeDate(startDate), endDate: serializeDate(endDate) })
-			}
-		/>
+		<>
+			{shareCsv.error && (
+				<Callout tone="error" title="Couldn't export" message={getErrorMessage(shareCsv.error)} />
+			)}
+			<OnlineButton
+				label="Share spreadsheet"
+				icon="share-outline"
+				offlineReason="Exporting needs a connection."
+				isLoading={shareCsv.isRunning}
+				onPress={() =>
+					shareCsv.run({ startDate: serializeDate(startDate), endDate: serializeDate(endDate) })
+				}
+			/>
+		</>
 	);
 
 	return (

@@ -49,8 +49,8 @@ export function ReportListScreen({ navigation, route }) {
 					{() => (
 						<EmptyState
 							icon="car-outline"
-							title="No reports"
-							message="None belongs here right now."
+							title="No reports here now"
+							message="These reports have moved on since the figures were loaded."
 						>
 							<Button label="Back to Insights" onPress={navigation.goBack} />
 						</EmptyState>
