@@ -8,6 +8,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, FastAPI, Form, HTTPException, Request
 from fastapi.responses import HTMLResponse, JSONResponse, RedirectResponse
+from fastapi.staticfiles import StaticFiles
 from fastapi.templating import Jinja2Templates
 from pydantic import BaseModel
 
@@ -25,6 +26,7 @@ STATUS_LABELS = {
     "fixed": "Removed",
     "no_further_action": "No further action",
 }
+PHOTO_DIRECTORY = Path(__file__).parents[1] / "photos"
 TOWN = json.loads((Path(__file__).parents[2] / "seed" / "town.json").read_bytes())
 TEMPLATES = Jinja2Templates(Path(__file__).with_name("templates"))
 TEMPLATES.env.globals.update(root=MOUNT_PATH, town=TOWN, status_labels=STATUS_LABELS)
@@ -36,6 +38,8 @@ class ReportRequest(BaseModel):
     lat: float
     lng: float
     description: str = ""
+    # The name of a file in PHOTO_DIRECTORY.
+    photo: str | None = None
 
 
 def get_system(request: Request) -> FakePublicSystem:
@@ -79,7 +83,8 @@ async def connect(request: Request, area_id: UUID, session: DatabaseSession) -> 
 
 @router.post("/areas/{area_id}/reports")
 async def create_report(area_id: UUID, body: ReportRequest, system: System) -> dict[str, str]:
-    report = await system.send_report(area_id, body.lat, body.lng, body.description)
+    media_url = f"{system.kerbline_url}{MOUNT_PATH}/photos/{body.photo}" if body.photo else ""
+    report = await system.send_report(area_id, body.lat, body.lng, body.description, media_url)
     return {"id": report.id}
 
 
@@ -120,5 +125,6 @@ def create_public_system(kerbline_url: str, resources: Resources) -> FastAPI:
     app.state.resources = resources
     app.state.system = FakePublicSystem(kerbline_url, resources.http_client)
     app.include_router(router)
+    app.mount("/photos", StaticFiles(directory=PHOTO_DIRECTORY))
     app.add_exception_handler(RefusalError, handle_refusal)
     return app

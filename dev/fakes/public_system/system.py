@@ -54,7 +54,7 @@ class FakePublicSystem:
         self._ids = itertools.count(time.time_ns() // 1_000_000)
 
     async def send_report(
-        self, area_id: UUID, lat: float, lng: float, description: str
+        self, area_id: UUID, lat: float, lng: float, description: str, media_url: str = ""
     ) -> CitizenReport:
         report_id = str(next(self._ids))
         fields = {
@@ -62,6 +62,7 @@ class FakePublicSystem:
             "lat": str(lat),
             "long": str(lng),
             "description": description,
+            "media_url": media_url,
             "attribute[fixmystreet_id]": report_id,
             **CITIZEN_IDENTITY,
         }
