@@ -9,9 +9,18 @@ const STATUS_CHANGE_TYPES = ["submit", "close", "duplicate"];
 
 // In order of precedence. Of those that are available, the first is the primary action.
 const PRIMARY_ACTIONS = ["submit", "decide", "releaseHold", "operate"];
-// Close is beside the primary action because most reports end with it.
+// Close is beside the primary action because most reports end with it. Without one it is in the
+// menu, so that it never takes the place of the Submit button that the agent has just pressed.
 const SECONDARY_ACTIONS = ["close", "releaseHold"];
-const MENU_ACTIONS = ["correctPosition", "hold", "withdrawApproval", "history", "shareCaseFile"];
+const MENU_ACTIONS = [
+	"viewUnsentChanges",
+	"correctPosition",
+	"hold",
+	"withdrawApproval",
+	"close",
+	"history",
+	"shareCaseFile",
+];
 
 /** Returns the outbox item that will submit or close the report, or null. */
 export function findQueuedStatusChange(outboxItems) {
@@ -36,6 +45,7 @@ export function getAvailableActions(report, role, outboxItems = []) {
 		releaseHold: isApprover && Boolean(report.hold),
 		withdrawApproval: isApprover && Boolean(report.hold) && report.status === "approved",
 		operate: role === "operator" && isAwaitingCollection(report),
+		viewUnsentChanges: outboxItems.length > 0,
 		history: true,
 		shareCaseFile: true,
 	};
@@ -45,6 +55,8 @@ export function getAvailableActions(report, role, outboxItems = []) {
 export function arrangeActions(availableActions) {
 	const isAvailable = (name) => availableActions[name];
 	const primary = PRIMARY_ACTIONS.find(isAvailable) ?? null;
-	const secondary = SECONDARY_ACTIONS.find((name) => name !== primary && isAvailable(name)) ?? null;
-	return { primary, secondary, menu: MENU_ACTIONS.filter(isAvailable) };
+	const isOtherAction = (name) => name !== primary && isAvailable(name);
+	const secondary = (primary && SECONDARY_ACTIONS.find(isOtherAction)) ?? null;
+	const menu = MENU_ACTIONS.filter((name) => name !== secondary && isAvailable(name));
+	return { primary, secondary, menu };
 }

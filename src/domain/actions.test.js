@@ -23,18 +23,25 @@ test.each([
 
 test.each([
 	["new", "close"],
-	["submitted", "close"],
+	["submitted", null],
 	["approved", null],
 	["closed_invalid", null],
 ])("an agent's secondary action on status %s is %s", (status, expected) => {
 	expect(arrangeFor("agent", { status }).secondary).toBe(expected);
 });
 
+test.each([
+	["inspected", false],
+	["submitted", true],
+])("on status %s, whether an agent's menu has Close is %s", (status, expected) => {
+	expect(arrangeFor("agent", { status }).menu.includes("close")).toBe(expected);
+});
+
 test.each(["submit", "close", "duplicate"])("a queued %s leaves only read actions", (type) => {
 	expect(arrangeFor("agent", { status: "inspected" }, [{ type, state: "pending" }])).toEqual({
 		primary: null,
 		secondary: null,
-		menu: ["history", "shareCaseFile"],
+		menu: ["viewUnsentChanges", "history", "shareCaseFile"],
 	});
 });
 

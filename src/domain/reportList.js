@@ -1,19 +1,23 @@
 import { sortByDistance } from "./geo";
 import { isDueForRecheck } from "./notice";
-import { OPERATOR_STATUSES, REPORT_STATUSES } from "./statuses";
+import { isRejected, OPERATOR_STATUSES, REPORT_STATUSES } from "./statuses";
 
 /** A filter is a report status or one of these. */
 const FILTER_PREDICATES = {
 	all: () => true,
+	rejected: isRejected,
 	recheck: (report) => Boolean(report.notice) && isDueForRecheck(report),
 	hold: (report) => Boolean(report.hold),
 };
 
+// Reports that wait for an agent to return to them.
+const FOLLOW_UP_FILTERS = ["rejected", "recheck"];
+
 /** Returns the filters that `role` can choose, in display order. */
-export function listFilters(role, hasNoticePeriod) {
+export function listFilters(role) {
 	if (role === "operator") return ["all", ...OPERATOR_STATUSES, "hold"];
 	const [firstStatus, ...laterStatuses] = REPORT_STATUSES;
-	return ["all", firstStatus, ...(hasNoticePeriod ? ["recheck"] : []), ...laterStatuses, "hold"];
+	return ["all", firstStatus, ...FOLLOW_UP_FILTERS, ...laterStatuses, "hold"];
 }
 
 export function filterReports(reports, filter) {
@@ -29,6 +33,14 @@ export function countByFilter(reports, filters) {
 			? filterReports(reports, filter).length
 			: (statusCounts.get(filter) ?? 0);
 	return filters.map((filter) => ({ filter, count: countMatches(filter) }));
+}
+
+/** Leaves out each follow-up filter that has no reports, unless it is `selectedFilter`. */
+export function omitEmptyFollowUps(filterCounts, selectedFilter) {
+	return filterCounts.filter(
+		({ filter, count }) =>
+			count > 0 || filter === selectedFilter || !FOLLOW_UP_FILTERS.includes(filter),
+	);
 }
 
 /** `sort` is `{order: "newest" | "oldest"}` or `{order: "nearest", origin}`. */

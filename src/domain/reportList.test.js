@@ -1,14 +1,40 @@
-import { countByFilter, filterReports, listFilters, preserveRows, sortReports } from "./reportList";
+import {
+	countByFilter,
+	filterReports,
+	listFilters,
+	omitEmptyFollowUps,
+	preserveRows,
+	sortReports,
+} from "./reportList";
 
 const OLDER = { id: "older", status: "new", createdAt: "2027-01-01T10:00:00Z", lat: 1, lng: 1 };
 const NEWER = { id: "newer", status: "new", createdAt: "2027-01-01T10:00:00.5Z", lat: 2, lng: 2 };
 
 test("an operator has no filter for a status that they cannot see", () => {
-	expect(listFilters("operator", true)).not.toContain("new");
+	expect(listFilters("operator")).not.toContain("new");
 });
 
-test("an area without a notice period has no recheck filter", () => {
-	expect(listFilters("agent", false)).not.toContain("recheck");
+test("omitEmptyFollowUps leaves out an empty follow-up filter and keeps an empty status", () => {
+	const filterCounts = [
+		{ filter: "new", count: 0 },
+		{ filter: "rejected", count: 1 },
+		{ filter: "recheck", count: 0 },
+	];
+
+	expect(omitEmptyFollowUps(filterCounts, "all")).toEqual(filterCounts.slice(0, 2));
+});
+
+test("omitEmptyFollowUps keeps the selected filter", () => {
+	const filterCounts = [{ filter: "recheck", count: 0 }];
+
+	expect(omitEmptyFollowUps(filterCounts, "recheck")).toEqual(filterCounts);
+});
+
+test("the rejected filter drops a report that was submitted again", () => {
+	const rejected = { ...OLDER, status: "inspected", approval: { decision: "rejected" } };
+	const resubmitted = { ...rejected, status: "submitted" };
+
+	expect(filterReports([rejected, resubmitted, NEWER], "rejected")).toEqual([rejected]);
 });
 
 test("the recheck filter keeps expired notices only", () => {

@@ -26,6 +26,11 @@ export function isEvidenceEditable(report) {
 	return report.status === "new" || report.status === "inspected";
 }
 
+/** Whether an approver sent the report back, and it has not been submitted or closed since. */
+export function isRejected(report) {
+	return report.approval?.decision === "rejected" && isEvidenceEditable(report);
+}
+
 export function isBeforeApproval(report) {
 	return isEvidenceEditable(report) || report.status === "submitted";
 }

@@ -1,13 +1,26 @@
 import { listPhotos } from "./media";
 
-/** Returns what submission still needs. A queued photo counts, because Submit is sent after it. */
-export function listMissingFields(report) {
-	const isPresentByField = {
-		make: Boolean(report.sheet?.make?.trim()),
-		model: Boolean(report.sheet?.model?.trim()),
-		condition: Boolean(report.sheet?.condition),
+function listAbsentFields(isPresentByField) {
+	return Object.keys(isPresentByField).filter((field) => !isPresentByField[field]);
+}
+
+/** Returns what submission still needs of `sheet`, which is a record, form values or null. */
+export function listMissingSheetFields(sheet) {
+	return listAbsentFields({
+		make: sheet?.make?.trim(),
+		model: sheet?.model?.trim(),
+		condition: sheet?.condition,
+	});
+}
+
+/** Returns what it needs besides the sheet. A queued photo counts: Submit is sent after it. */
+export function listMissingEvidence(report) {
+	return listAbsentFields({
 		photos: listPhotos(report, "inspection").length > 0,
 		offences: report.offences.length > 0,
-	};
-	return Object.keys(isPresentByField).filter((field) => !isPresentByField[field]);
+	});
+}
+
+export function listMissingFields(report) {
+	return [...listMissingSheetFields(report.sheet), ...listMissingEvidence(report)];
 }

@@ -1,14 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
-/** Goes back after the render in which `isSaved` turns true, so that a DiscardGuard is off by then. */
-export function useLeaveAfterSave() {
+/**
+ * Leaves after the render in which `isSaved` turns true, so that a DiscardGuard is off by then.
+ * It goes back, unless `nextRoute`, a `{name, params}`, is to replace the screen.
+ */
+export function useLeaveAfterSave(nextRoute) {
 	const navigation = useNavigation();
 	const [isSaved, setIsSaved] = useState(false);
 
+	const leaveScreen = useEffectEvent(() =>
+		nextRoute ? navigation.replace(nextRoute.name, nextRoute.params) : navigation.goBack(),
+	);
 	useEffect(() => {
-		if (isSaved) navigation.goBack();
-	}, [isSaved, navigation]);
+		if (isSaved) leaveScreen();
+	}, [isSaved]);
 
 	return { isSaved, markSaved: () => setIsSaved(true) };
 }

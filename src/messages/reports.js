@@ -1,4 +1,5 @@
 import { computeDistanceMetres } from "../domain/geo";
+import { isRejected } from "../domain/statuses";
 import { listMissingFields } from "../domain/submission";
 import { formatAge, formatDate, formatDateTime, formatDistance } from "./format";
 import { STATUS_OPTIONS } from "./options";
@@ -6,6 +7,7 @@ import { STATUS_OPTIONS } from "./options";
 export const FILTER_OPTIONS = {
 	all: { label: "All" },
 	...STATUS_OPTIONS,
+	rejected: { label: "Rejected" },
 	recheck: { label: "Due for recheck" },
 	hold: { label: "On hold" },
 };
@@ -16,10 +18,10 @@ export const SORT_OPTIONS = {
 	nearest: { label: "Nearest first", icon: "navigate-outline" },
 };
 
-export const QUEUED_CHANGE_MESSAGES = {
-	submit: "It will be submitted for approval as soon as it reaches the server.",
-	close: "It will be closed as soon as it reaches the server.",
-	duplicate: "It will be closed as a duplicate as soon as it reaches the server.",
+const QUEUED_CHANGES = {
+	submit: { label: "To be submitted", result: "submitted for approval" },
+	close: { label: "To be closed", result: "closed" },
+	duplicate: { label: "To be closed", result: "closed as a duplicate" },
 };
 
 const MISSING_FIELD_NAMES = {
@@ -29,6 +31,18 @@ const MISSING_FIELD_NAMES = {
 	photos: "a photo",
 	offences: "an offence",
 };
+
+export function getQueuedChangeLabel({ type }) {
+	return QUEUED_CHANGES[type].label;
+}
+
+/** `isBlocked` means that an earlier change was refused or is in conflict. */
+export function describeQueuedChange({ type }, isBlocked) {
+	const condition = isBlocked
+		? "once you have dealt with what needs attention"
+		: "as soon as it reaches the server";
+	return `It will be ${QUEUED_CHANGES[type].result} ${condition}.`;
+}
 
 /** Returns "the make, a photo and an offence". */
 export function formatMissingFields(fields) {
@@ -51,8 +65,8 @@ export function describeSeparation(position, otherPosition) {
 function describeInspection(report) {
 	if (!report.sheet && report.offences.length === 0) return "Waiting for inspection";
 	const missingFields = listMissingFields(report);
-	if (missingFields.length === 0) return "Ready to submit for approval";
-	return `Still needs ${formatMissingFields(missingFields)}`;
+	if (missingFields.length > 0) return `Still needs ${formatMissingFields(missingFields)}`;
+	return isRejected(report) ? "Sent back to be corrected" : "Ready to submit for approval";
 }
 
 function describeCollection({ collection }) {
@@ -72,6 +86,7 @@ const PROGRESS_DESCRIPTIONS = {
 };
 
 /** Says where the report stands and what it waits for. */
-export function describeProgress(report) {
+export function describeProgress(report, queuedChange) {
+	if (queuedChange) return getQueuedChangeLabel(queuedChange);
 	return PROGRESS_DESCRIPTIONS[report.status](report);
 }

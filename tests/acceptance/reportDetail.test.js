@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { formatCoordinates } from "../../src/messages/format";
+import { saveForm } from "../support/inspection";
 import { fillField, pressButton, pressLabel, restartApp } from "../support/renderApp";
 import { renderReportDetail, selectMenuAction, waitForReport } from "../support/reportScreens";
 import { createTestArea } from "../support/testArea";
@@ -18,6 +19,13 @@ async function createHeldReport() {
 	return area.agent.post(`/reports/${report.id}/hold`, { reasonCode: "owner_objection" });
 }
 
+async function createPublicReport(fields) {
+	const publicPath = `/dev/public/areas/${area.id}`;
+	await area.anonymous.post(`${publicPath}/connect`, {});
+	await area.anonymous.post(`${publicPath}/reports`, { ...area.center, ...fields });
+	return (await area.agent.get("/reports")).reports[0];
+}
+
 test("check 6: Submit makes a complete report submitted, and History shows it", async () => {
 	const report = await area.createReport({ status: "inspected" });
 	await renderReportDetail(area.agent, report);
@@ -30,16 +38,28 @@ test("check 6: Submit makes a complete report submitted, and History shows it", 
 	expect(await screen.findByText("An agent submitted the report for approval")).toBeVisible();
 });
 
-test("the detail shows the coordinates, mini-map and resident's description", async () => {
+test("the detail shows the resident's description", async () => {
 	const description = "Flat tyres since May";
-	const publicPath = `/dev/public/areas/${area.id}`;
-	await area.anonymous.post(`${publicPath}/connect`, {});
-	await area.anonymous.post(`${publicPath}/reports`, { ...area.center, description });
-	const [report] = (await area.agent.get("/reports")).reports;
+	const report = await createPublicReport({ description });
 
 	await renderReportDetail(area.agent, report);
 
 	expect(await screen.findByText(description)).toBeVisible();
+});
+
+test("the detail shows the resident's photo, which opens in the viewer", async () => {
+	await renderReportDetail(area.agent, await createPublicReport({ photo: "vehicle-1.jpg" }));
+
+	await pressLabel("Resident's photo 1");
+
+	expect(await screen.findByLabelText("Resident's photo")).toBeOnTheScreen();
+});
+
+test("the detail shows the position on a mini-map and as coordinates", async () => {
+	const report = await area.createReport();
+
+	await renderReportDetail(area.agent, report);
+
 	expect(screen.getByLabelText(`Map of ${report.address}`)).toBeOnTheScreen();
 	expect(await screen.findByText(`${formatCoordinates(report)} · 0 m away`)).toBeVisible();
 });
@@ -104,6 +124,19 @@ test("a report closed offline in three taps is sent on reconnection", async () =
 	await screen.findByText("Waiting to send");
 	await device.setConnected(true);
 	await waitForReport(area, report, { closure: { reasonCode: "moved_by_owner" } });
+});
+
+test("the list marks a report that was closed offline", async () => {
+	const device = await renderReportDetail(area.agent, await area.createReport());
+	await device.setConnected(false);
+	await pressButton("Close report");
+	await pressLabel("Moved by its owner");
+	await saveForm("Close this report");
+
+	await pressLabel("Back");
+
+	await screen.findByLabelText("Search");
+	expect(screen.getByText("To be closed")).toBeVisible();
 });
 
 test("closing for another reason needs a note", async () => {

@@ -62,6 +62,17 @@ test("a row shows an unknown plate, the address, status, age and sync badge", as
 	}
 });
 
+test("a rejected report is marked in the list and has a filter", async () => {
+	const { id, version } = await area.createReport({ status: "submitted" });
+	await renderSignedInApp(area.agent);
+
+	const rejection = { decision: "rejected", note: "No plate photo", version };
+	await area.approver.post(`/reports/${id}/decision`, rejection);
+
+	expect(await screen.findByText("Rejected")).toBeVisible();
+	expect(screen.getByLabelText("Rejected 1")).toBeVisible();
+});
+
 test("the header changes from Live to Offline with the connection", async () => {
 	const device = await renderSignedInApp(area.agent);
 	await screen.findByText(/· Live$/);

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { openSheet, saveForm, startInspection } from "../support/inspection";
 import { fillField, pressLabel } from "../support/renderApp";
+import { selectMenuAction } from "../support/reportScreens";
 import { drawStroke, openDrawing } from "../support/touchDrawing";
 
 const SHEET_REQUEST = { method: "PUT", path: /\/sheet$/ };
@@ -50,6 +51,16 @@ test("check 4: a sheet and a drawing saved offline show 2 pending, then reach th
 	expect(sheet.model).toBe("Focus");
 	expect(drawing.strokes).toHaveLength(1);
 	expect(media).toContainEqual(expect.objectContaining({ id: drawing.imageId, kind: "drawing" }));
+});
+
+test("a report's menu leads to its unsent changes", async () => {
+	const { device } = await startInspection({ status: "inspected" });
+	await device.setConnected(false);
+	await saveModel("Focus");
+
+	await selectMenuAction("Unsent changes");
+
+	expect(await screen.findByLabelText("Vehicle sheet, Waiting to send")).toBeOnTheScreen();
 });
 
 test("a refused item shows why, and what was entered", async () => {
@@ -135,6 +146,7 @@ test("a refused sheet can be corrected while a Submit waits for it", async () =>
 	device.stubResponses(SHEET_REQUEST, PLATE_REFUSAL);
 	await device.setConnected(true);
 
+	await screen.findByText(/once you have dealt with what needs attention/);
 	await pressLabel("Edit: Vehicle sheet");
 	await fillField("Plate (optional)", "BD62-LNW");
 	await saveForm("Save sheet");

@@ -37,6 +37,22 @@ test("suggestions, swatches and tiles fill in the sheet", async () => {
 	});
 });
 
+test("completing the sheet of a report without an offence leads on to the offence", async () => {
+	const { waitForReport } = await startInspection({
+		status: "inspected",
+		sheet: { make: "" },
+		offence: null,
+	});
+	await openSheet();
+	await fillField("Make", "Ford");
+
+	await saveForm("Save and add offence");
+	await saveForm("Save offence");
+
+	expect(await screen.findByText("Ready to submit for approval")).toBeVisible();
+	await waitForReport({ sheet: { make: "Ford" }, offences: [{ type: "abandoned" }] });
+});
+
 test("the VIN and the recovery flags reach the server", async () => {
 	const { waitForReport } = await startInspection({ status: "inspected" });
 	await openSheet();
@@ -84,6 +100,16 @@ test("a draft survives a restart", async () => {
 	await openSheet();
 
 	expect(await screen.findByLabelText("Make")).toHaveDisplayValue("Lancia");
+});
+
+test("a report with a draft is not shown as synced", async () => {
+	await startInspection();
+	await openSheet();
+	await fillField("Make", "Lancia");
+
+	await pressLabel("Back");
+
+	expect(await screen.findByText("Unsaved draft")).toBeVisible();
 });
 
 test("discarding a draft restores the saved values", async () => {

@@ -33,9 +33,8 @@ async function createAndSubmitReport(page) {
 	await fillField(page, "Make", "Ford");
 	await fillField(page, "Model", "Fiesta");
 	await clickRole(page, "radio", "Damaged");
-	await clickButton(page, "Save sheet");
+	await clickButton(page, "Save and add offence");
 
-	await clickButton(page, /^Offence/);
 	await fillField(page, /^Motive/, "Two flat tyres and no tax");
 	await clickButton(page, "Save offence");
 

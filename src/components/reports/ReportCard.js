@@ -6,9 +6,9 @@ import { useDistanceText } from "../../hooks/location/useLocation";
 import { formatAge, joinParts } from "../../messages/format";
 import { spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
-import { Badge } from "../Badge";
 import { Card } from "../layout/Card";
 import { Row } from "../layout/Row";
+import { NextStepBadge } from "./NextStepBadge";
 import { ReportSummary } from "./ReportSummary";
 import { SyncBadge } from "./SyncBadge";
 
@@ -23,8 +23,8 @@ export const ReportCard = memo(function ReportCard({ report, onPress }) {
 				<AppText variant="secondary" color="textSecondary">
 					{joinParts(formatAge(report.createdAt), distance)}
 				</AppText>
-				{report.hold && <Badge label="On hold" icon="pause-circle" tone="error" />}
-				<SyncBadge reportId={report.id} />
+				<NextStepBadge report={report} />
+				<SyncBadge report={report} />
 			</Row>
 		</Card>
 	);

@@ -10,7 +10,7 @@ export function ReportGate({ reportId, title, children }) {
 			screenTitle={title}
 			icon="eye-off-outline"
 			title="This report is no longer available"
-			message="It has left your area or your role's list. Anything you saved is still under Sync in Settings."
+			message="It has left your area, or is no longer yours to act on. Anything you saved is still under Sync in Settings."
 		/>
 	);
 }

@@ -1,9 +1,14 @@
 import { useMemo } from "react";
 
 import { useSession } from "../../context/SessionContext";
-import { countByFilter, filterReports, listFilters, sortReports } from "../../domain/reportList";
+import {
+	countByFilter,
+	filterReports,
+	listFilters,
+	omitEmptyFollowUps,
+	sortReports,
+} from "../../domain/reportList";
 import { searchReports } from "../../domain/search";
-import { useArea } from "../useArea";
 import { useFocusedReports } from "./useFocusedReports";
 
 /**
@@ -13,15 +18,14 @@ import { useFocusedReports } from "./useFocusedReports";
 export function useReportList({ query, filter, sort }) {
 	const { user } = useSession();
 	const reports = useFocusedReports();
-	const hasNoticePeriod = useArea()?.noticePeriodDays !== 0;
 
 	const sortedReports = useMemo(() => sortReports(reports, sort), [reports, sort]);
 	const searchResults = useMemo(() => searchReports(sortedReports, query), [sortedReports, query]);
 	const filterCounts = useMemo(
-		() => countByFilter(searchResults, listFilters(user.role, hasNoticePeriod)),
-		[searchResults, user.role, hasNoticePeriod],
+		() => countByFilter(searchResults, listFilters(user.role)),
+		[searchResults, user.role],
 	);
 	const matches = useMemo(() => filterReports(searchResults, filter), [searchResults, filter]);
 
-	return { reports, matches, filterCounts };
+	return { reports, matches, filterCounts: omitEmptyFollowUps(filterCounts, filter) };
 }

@@ -8,6 +8,9 @@ export function useDrafts() {
 	return useSyncExternalStore(drafts.subscribe, drafts.listDrafts);
 }
 
+/** The snapshot is JSON, which compares by value, so typing in an existing draft renders nothing. */
 export function useReportDrafts(reportId) {
-	return listReportDrafts(useDrafts(), reportId);
+	const { drafts } = useWorkspace();
+	const getSnapshot = () => JSON.stringify(listReportDrafts(drafts.listDrafts(), reportId));
+	return JSON.parse(useSyncExternalStore(drafts.subscribe, getSnapshot));
 }

@@ -15,7 +15,7 @@ import { DraftStatus } from "./DraftStatus";
 
 /**
  * The frame of the sheet and offence forms. `editor` comes from `useRecordForm`.
- * `missingFields` lists what a blocked Submit still needs.
+ * `missingFields` lists what a blocked Submit still needs. `nextRoute` opens after the save.
  */
 export function RecordFormScreen({
 	report,
@@ -24,12 +24,13 @@ export function RecordFormScreen({
 	createPayload,
 	onReopen,
 	missingFields = [],
+	nextRoute,
 	children,
 	...screenProps
 }) {
 	const { form, save, draftStatus, refusal } = editor;
 	const canEdit = useCanEditRecord(report, refusal !== null);
-	const { isSaved, markSaved } = useLeaveAfterSave();
+	const { isSaved, markSaved } = useLeaveAfterSave(nextRoute);
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
 	async function saveValues(values) {

@@ -31,7 +31,11 @@ function History({ report }) {
 				<ReportSummary report={report} />
 			</Card>
 			{history.isOutdated && history.isError && (
-				<Callout tone="warning" message="The latest events couldn't be loaded." />
+				<Callout
+					tone="warning"
+					message="The latest events couldn't be loaded."
+					action={{ label: "Retry", onPress: () => history.refetch() }}
+				/>
 			)}
 			<QueryContent query={history} errorTitle="Couldn't load the history">
 				{(events) =>

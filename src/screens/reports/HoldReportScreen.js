@@ -1,9 +1,6 @@
-import { ReportGate } from "../../components/reports/ReportGate";
 import { usePlaceHold } from "../../hooks/reports/useReportWrites";
 import { HOLD_REASON_OPTIONS } from "../../messages/options";
-import { ReasonForm } from "./forms/ReasonForm";
-
-const TITLE = "Put on hold";
+import { ReasonScreen } from "./forms/ReasonScreen";
 
 function describeConsequence({ status }) {
 	const stopEffect = status === "scheduled" ? " It leaves its operation now." : "";
@@ -14,19 +11,14 @@ export function HoldReportScreen({ route }) {
 	const { reportId } = route.params;
 	const placeHold = usePlaceHold(reportId);
 	return (
-		<ReportGate reportId={reportId} title={TITLE}>
-			{(report) => (
-				<ReasonForm
-					title={TITLE}
-					report={report}
-					actionName="hold"
-					consequence={describeConsequence(report)}
-					reasonOptions={HOLD_REASON_OPTIONS}
-					action={placeHold}
-					buttonProps={{ label: "Hold this vehicle", icon: "pause-circle" }}
-					onSubmit={placeHold.run}
-				/>
-			)}
-		</ReportGate>
+		<ReasonScreen
+			title="Put on hold"
+			reportId={reportId}
+			actionName="hold"
+			action={placeHold}
+			describeConsequence={describeConsequence}
+			reasonOptions={HOLD_REASON_OPTIONS}
+			buttonProps={{ label: "Hold this vehicle", icon: "pause-circle" }}
+		/>
 	);
 }

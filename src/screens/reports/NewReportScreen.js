@@ -19,7 +19,7 @@ export function NewReportScreen({ navigation }) {
 	const form = useForm({ defaultValues: { position: null, address: "" } });
 	const { control, getValues, setValue } = form;
 	const position = useWatch({ control, name: "position" });
-	const address = useWatch({ control, name: "address" });
+	const hasAddress = useWatch({ control, compute: ({ address }) => address.trim() !== "" });
 	const gps = useGpsFix();
 	const createReport = useCreateReport();
 	const reports = useReports();
@@ -44,7 +44,7 @@ export function NewReportScreen({ navigation }) {
 			title="New report"
 			form={form}
 			action={createReport}
-			hasUnsavedInput={Boolean(address.trim())}
+			hasUnsavedInput={hasAddress}
 			warning={nearbyReports.length > 0 && `${nearbyCount} already open near the pin.`}
 			buttonProps={{ label: "Create report" }}
 			onSubmit={saveReport}

@@ -32,16 +32,24 @@ function ReportDetail({ report }) {
 	const queuedChange = findQueuedStatusChange(useReportOutboxItems(report.id));
 	const { primary, secondary, menu } = arrangeActions(availableActions);
 	const footerProps = { report, primary, secondary, queuedChange };
+	// These come first until there is a sheet: they say which vehicle is meant, and if it is known.
+	const backgroundSections = (
+		<>
+			<ResidentReport report={report} />
+			{user.role !== "operator" && <RelatedReports report={report} />}
+		</>
+	);
 
 	return (
 		<Screen
 			title={`Report ${report.referenceNumber}`}
 			headerActions={<ReportMenu report={report} actionNames={menu} />}
-			footer={(primary || secondary || queuedChange) && <ReportFooter {...footerProps} />}
+			footer={(primary || queuedChange) && <ReportFooter {...footerProps} />}
 		>
 			<ReportCallouts report={report} />
 			<OutboxAlerts reportId={report.id} />
-			<SummaryCard report={report} />
+			<SummaryCard report={report} queuedChange={queuedChange} />
+			{!report.sheet && backgroundSections}
 			{availableActions.edit && <InspectionChecklist report={report} />}
 			{availableActions.recordNotice ? (
 				<NoticeChecklist report={report} />
@@ -49,8 +57,7 @@ function ReportDetail({ report }) {
 				<SiteVisits report={report} />
 			)}
 			{!availableActions.edit && hasEvidence(report) && <EvidenceSections report={report} />}
-			<ResidentReport report={report} />
-			{user.role !== "operator" && <RelatedReports report={report} />}
+			{report.sheet && backgroundSections}
 			<RecentHistory report={report} />
 		</Screen>
 	);

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import { FloatingActionButton } from "../../components/FloatingActionButton";
 import { Screen } from "../../components/layout/Screen";
@@ -14,10 +14,9 @@ export function ReportsScreen({ navigation }) {
 	const { user } = useSession();
 	const area = useArea();
 	const [view, setView] = useState("list");
-	const [typedQuery, setTypedQuery] = useState("");
+	const [query, setQuery] = useState("");
 	const [filter, setFilter] = useState("all");
 	const [sort, setSort] = useState({ order: "newest" });
-	const query = useDeferredValue(typedQuery);
 	const criteria = useMemo(() => ({ query, filter, sort }), [query, filter, sort]);
 	const { reports, matches, filterCounts } = useReportList(criteria);
 	// The map opens on the area, so the list's loading and error states stand until it is known.
@@ -29,7 +28,7 @@ export function ReportsScreen({ navigation }) {
 	);
 
 	const clearCriteria = useCallback(() => {
-		setTypedQuery("");
+		setQuery("");
 		setFilter("all");
 	}, []);
 
@@ -37,8 +36,8 @@ export function ReportsScreen({ navigation }) {
 		<ReportsHeader
 			view={view}
 			onViewChange={setView}
-			query={typedQuery}
-			onQueryChange={setTypedQuery}
+			query={query}
+			onQueryChange={setQuery}
 			filter={filter}
 			filterCounts={filterCounts}
 			onFilterChange={setFilter}

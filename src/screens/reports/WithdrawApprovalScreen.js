@@ -1,25 +1,20 @@
-import { ReportGate } from "../../components/reports/ReportGate";
 import { useWithdrawApproval } from "../../hooks/reports/useReportWrites";
-import { ReasonForm } from "./forms/ReasonForm";
+import { ReasonScreen } from "./forms/ReasonScreen";
 
-const TITLE = "Withdraw approval";
+const CONSEQUENCE =
+	"The report goes back to the agents, still on hold. They see your reason, and can close it or submit it again.";
 
 export function WithdrawApprovalScreen({ route }) {
 	const { reportId } = route.params;
 	const withdrawApproval = useWithdrawApproval(reportId);
 	return (
-		<ReportGate reportId={reportId} title={TITLE}>
-			{(report) => (
-				<ReasonForm
-					title={TITLE}
-					report={report}
-					actionName="withdrawApproval"
-					consequence="The report goes back to the agents, still on hold. They see your reason, and can close it or submit it again."
-					action={withdrawApproval}
-					buttonProps={{ label: "Withdraw this approval", variant: "destructive" }}
-					onSubmit={withdrawApproval.run}
-				/>
-			)}
-		</ReportGate>
+		<ReasonScreen
+			title="Withdraw approval"
+			reportId={reportId}
+			actionName="withdrawApproval"
+			action={withdrawApproval}
+			describeConsequence={() => CONSEQUENCE}
+			buttonProps={{ label: "Withdraw this approval", variant: "destructive" }}
+		/>
 	);
 }

@@ -59,8 +59,9 @@ export function ConflictScreen({ navigation, route }) {
 	// Resolving replaces the item, while this screen still has to render as it closes.
 	const [item] = useState(() => items.find(({ id }) => id === route.params.itemId));
 
-	if (item?.state === "conflict")
+	if (item?.state === "conflict") {
 		return <ItemConflict item={item} onResolved={navigation.goBack} />;
+	}
 	return (
 		<MissingRecordScreen
 			screenTitle="Sync"

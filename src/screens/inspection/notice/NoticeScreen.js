@@ -18,6 +18,7 @@ import { useEnqueue } from "../../../hooks/sync/useOutbox";
 import { useArea } from "../../../hooks/useArea";
 import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
 import { formatCount, formatDate } from "../../../messages/format";
+import { EarlierVisitCard } from "./EarlierVisitCard";
 
 const TITLE = "Record a notice";
 
@@ -69,9 +70,10 @@ function NoticeForm({ report }) {
 				<ReportSummary report={report} />
 			</Card>
 			{report.notice && (
-				<Callout
-					message={`A notice was placed on ${formatDate(report.notice.placedAt)}. A new one starts the period again.`}
-				/>
+				<>
+					<EarlierVisitCard report={report} />
+					<Callout message="This vehicle already has a notice. A new one starts the period again." />
+				</>
 			)}
 			<Card>
 				<FormField

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../../../components/AppText";
@@ -9,7 +10,7 @@ import { VEHICLE_COLORS } from "../../../theme/vehicleColors";
 
 const LARGE_FONT_SCALE = 1.2;
 
-function Swatch({ name, isSelected, onPress }) {
+const Swatch = memo(function Swatch({ name, isSelected, onSelect }) {
 	const { colors } = useAppearance();
 	const { fontScale } = useWindowDimensions();
 	const paint = { backgroundColor: VEHICLE_COLORS[name], borderColor: colors.inputOutline };
@@ -18,7 +19,7 @@ function Swatch({ name, isSelected, onPress }) {
 			role="radio"
 			aria-label={name}
 			aria-checked={isSelected}
-			onPress={onPress}
+			onPress={() => onSelect(name)}
 			style={[styles.swatch, fontScale > LARGE_FONT_SCALE && styles.wideSwatch]}
 		>
 			<View style={[styles.ring, isSelected && { borderColor: colors.accent }]}>
@@ -32,7 +33,7 @@ function Swatch({ name, isSelected, onPress }) {
 			</AppText>
 		</Touchable>
 	);
-}
+});
 
 /** Free text that the swatches below it fill in. */
 export function ColourField({ value, onChange, ...inputProps }) {
@@ -51,7 +52,7 @@ export function ColourField({ value, onChange, ...inputProps }) {
 						key={name}
 						name={name}
 						isSelected={name.toLowerCase() === value.trim().toLowerCase()}
-						onPress={() => onChange(name)}
+						onSelect={onChange}
 					/>
 				))}
 			</View>

@@ -24,6 +24,10 @@ const PLATE_RULES = {
 };
 const VIN_RULES = { validate: (text) => isValidVin(text) || getFieldErrorMessage("invalid_vin") };
 
+// A save renders every FormField twice. These fields have the most views, and equal props then.
+const MemoizedChoiceTiles = memo(ChoiceTiles);
+const MemoizedChoiceChips = memo(ChoiceChips);
+
 function IdentifierField(props) {
 	return (
 		<FormField
@@ -56,7 +60,7 @@ export const SheetFields = memo(function SheetFields({ form, missingMessages }) 
 			</Card>
 			<Card>
 				<FormField
-					as={ChoiceTiles}
+					as={MemoizedChoiceTiles}
 					control={control}
 					name="condition"
 					label="Condition"
@@ -64,7 +68,7 @@ export const SheetFields = memo(function SheetFields({ form, missingMessages }) 
 					{...(missingMessages.condition && { error: missingMessages.condition })}
 				/>
 				<FormField
-					as={ChoiceTiles}
+					as={MemoizedChoiceTiles}
 					control={control}
 					name="valueBand"
 					label="Estimated value"
@@ -80,7 +84,7 @@ export const SheetFields = memo(function SheetFields({ form, missingMessages }) 
 			</Card>
 			<Card>
 				<FormField
-					as={ChoiceChips}
+					as={MemoizedChoiceChips}
 					control={control}
 					name="recoveryFlags"
 					label="For the crew"

@@ -1,10 +1,10 @@
-import { useRef } from "react";
+import { useMemo, useRef } from "react";
 import { useWatch } from "react-hook-form";
 
 import { Card } from "../../../components/layout/Card";
 import { EDITABLE_FIELDS, EMPTY_SHEET } from "../../../domain/records";
 import { normalizeSheet } from "../../../domain/sheet";
-import { listMissingFields } from "../../../domain/submission";
+import { listMissingEvidence, listMissingSheetFields } from "../../../domain/submission";
 import { useRecordForm } from "../../../hooks/inspection/useRecordForm";
 import { pickFields } from "../../../utils/objects";
 import { RecordFormGate } from "../RecordFormGate";
@@ -12,21 +12,15 @@ import { RecordFormScreen } from "../RecordFormScreen";
 import { SheetFields } from "./SheetFields";
 import { SheetMediaField } from "./SheetMediaField";
 
-// In display order.
 const MISSING_MESSAGES = {
-	photos: "Add a photo to submit",
 	make: "Enter the make to submit",
 	model: "Enter the model to submit",
 	condition: "Choose the condition to submit",
 };
+const NO_MESSAGES = {};
 
 function createSheetValues(sheet) {
 	return pickFields(sheet ?? EMPTY_SHEET, EDITABLE_FIELDS.sheet);
-}
-
-function getMissingMessages(missingFields) {
-	const fieldNames = Object.keys(MISSING_MESSAGES).filter((name) => missingFields.includes(name));
-	return pickFields(MISSING_MESSAGES, fieldNames);
 }
 
 function VehicleSheetForm({ report, highlightsMissing, ...screenProps }) {
@@ -35,9 +29,15 @@ function VehicleSheetForm({ report, highlightsMissing, ...screenProps }) {
 		{ createValues: createSheetValues, successMessage: "Sheet saved" },
 	);
 	const { form } = editor;
-	const values = useWatch({ control: form.control, disabled: !highlightsMissing });
-	const missingFields = highlightsMissing ? listMissingFields({ ...report, sheet: values }) : [];
-	const missingMessages = getMissingMessages(missingFields);
+	const missingSheetFields = useWatch({ control: form.control, compute: listMissingSheetFields });
+	const missingFields = [...missingSheetFields, ...listMissingEvidence(report)];
+	const highlightedFields = highlightsMissing ? missingFields : [];
+	const highlightsPhotos = highlightedFields.includes("photos");
+	const needsOnlyOffence = missingFields[0] === "offences";
+	const missingMessages = useMemo(
+		() => (highlightsMissing ? pickFields(MISSING_MESSAGES, missingSheetFields) : NO_MESSAGES),
+		[highlightsMissing, missingSheetFields],
+	);
 	const isLaidOutRef = useRef(false);
 
 	function focusFirstMissingField() {
@@ -45,21 +45,22 @@ function VehicleSheetForm({ report, highlightsMissing, ...screenProps }) {
 		isLaidOutRef.current = true;
 		const [fieldName] = Object.keys(missingMessages);
 		// The photos are at the top, so they are already in view.
-		if (fieldName && fieldName !== "photos") form.setFocus(fieldName);
+		if (fieldName && !highlightsPhotos) form.setFocus(fieldName);
 	}
 
 	return (
 		<RecordFormScreen
 			report={report}
 			editor={editor}
-			saveLabel="Save sheet"
+			saveLabel={needsOnlyOffence ? "Save and add offence" : "Save sheet"}
+			nextRoute={needsOnlyOffence && { name: "Offence", params: { reportId: report.id } }}
 			createPayload={normalizeSheet}
-			missingFields={missingFields}
+			missingFields={highlightedFields}
 			onContentSizeChange={focusFirstMissingField}
 			{...screenProps}
 		>
 			<Card>
-				<SheetMediaField report={report} error={missingMessages.photos} />
+				<SheetMediaField report={report} error={highlightsPhotos && "Add a photo to submit"} />
 			</Card>
 			<SheetFields form={form} missingMessages={missingMessages} />
 		</RecordFormScreen>

@@ -9,12 +9,11 @@ import { MediaPage } from "./MediaPage";
 
 /** Shows `mediaList[index]`. A swipe or the arrows below it call `onIndexChange`. */
 export function MediaPager({ mediaList, index, getLabel, onIndexChange }) {
-	const window = useWindowDimensions();
+	const { width, height: windowHeight } = useWindowDimensions();
 	const listRef = useRef(null);
 	const [initialIndex] = useState(index);
-	const [height, setHeight] = useState(window.height);
+	const [height, setHeight] = useState(windowHeight);
 	const [isZoomedById, setIsZoomedById] = useState({});
-	const { width } = window;
 
 	function handleScroll({ nativeEvent }) {
 		const scrolledIndex = Math.round(nativeEvent.contentOffset.x / width);

@@ -55,7 +55,8 @@ function MediaViewer({ report, initialMediaId }) {
 			<MissingRecordScreen
 				screenTitle="Photos"
 				icon="image-outline"
-				title="This has been deleted"
+				title="This photo or video has been deleted"
+				message="It is no longer part of the report."
 			/>
 		);
 	}

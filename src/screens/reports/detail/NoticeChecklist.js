@@ -14,11 +14,11 @@ function describeNotice(notice, noticeState, periodDays) {
 	return `${noticeState === "running" ? "Ends" : "Ended"} ${formatDate(notice.expiresAt)}`;
 }
 
-/** The notice and its recheck, unless the area has turned notices off. */
+/** The notice and its recheck, unless there is none and the area has turned notices off. */
 export function NoticeChecklist({ report }) {
 	const navigation = useNavigation();
 	const periodDays = useArea()?.noticePeriodDays ?? 0;
-	if (periodDays === 0) return null;
+	if (periodDays === 0 && !report.notice) return null;
 
 	const { id: reportId, notice, reinspection } = report;
 	const noticeState = getNoticeState(report);

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { Callout } from "../../../components/feedback/Callout";
 import { HoldCallout } from "../../../components/reports/HoldCallout";
-import { isAwaitingCollection, isEvidenceEditable } from "../../../domain/statuses";
+import { isAwaitingCollection, isRejected } from "../../../domain/statuses";
 import { useReportOutboxItems } from "../../../hooks/sync/useOutbox";
 import { formatDateTime, joinLines } from "../../../messages/format";
 import {
@@ -45,11 +45,10 @@ function ClosureCallout({ report: { closure, duplicateOfId } }) {
 /** What the user has to know before anything else about the report. */
 export function ReportCallouts({ report }) {
 	const { approval, hold, closure, collection, collectionFailure } = report;
-	const isRejected = approval?.decision === "rejected" && isEvidenceEditable(report);
 	return (
 		<>
 			<StatusChangeCallout report={report} />
-			{isRejected && (
+			{isRejected(report) && (
 				<Callout
 					tone="error"
 					icon="arrow-undo"

@@ -4,7 +4,9 @@ import { StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/feedback/Callout";
 import { Row } from "../../../components/layout/Row";
-import { QUEUED_CHANGE_MESSAGES } from "../../../messages/reports";
+import { isItemStopped } from "../../../domain/unsentWork";
+import { useReportOutboxItems } from "../../../hooks/sync/useOutbox";
+import { describeQueuedChange } from "../../../messages/reports";
 import { DecisionButtons } from "../../approvals/DecisionButtons";
 import { OperatorActions } from "../../operations/OperatorActions";
 import { SubmitButton } from "./SubmitButton";
@@ -12,6 +14,7 @@ import { SubmitButton } from "./SubmitButton";
 /** `primary` and `secondary` are action names. A `queuedChange` takes the place of both. */
 export function ReportFooter({ report, primary, secondary, queuedChange }) {
 	const navigation = useNavigation();
+	const hasStoppedItem = useReportOutboxItems(report.id).some(isItemStopped);
 	const openScreen = (routeName) => navigation.navigate(routeName, { reportId: report.id });
 
 	if (queuedChange) {
@@ -20,21 +23,21 @@ export function ReportFooter({ report, primary, secondary, queuedChange }) {
 				tone="warning"
 				icon="cloud-upload-outline"
 				title="Waiting to send"
-				message={QUEUED_CHANGE_MESSAGES[queuedChange.type]}
+				message={describeQueuedChange(queuedChange, hasStoppedItem)}
 			/>
 		);
 	}
-	if (secondary === "close") {
+	if (primary === "submit") {
 		return (
 			<Row wraps style={styles.row}>
 				<Button
-					label={primary ? "Close" : "Close report"}
+					label="Close"
 					aria-label="Close report"
 					variant="secondary"
 					onPress={() => openScreen("CloseReport")}
 					style={styles.secondary}
 				/>
-				{primary === "submit" && <SubmitButton report={report} style={styles.primary} />}
+				<SubmitButton report={report} style={styles.primary} />
 			</Row>
 		);
 	}

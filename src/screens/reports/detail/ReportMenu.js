@@ -13,6 +13,11 @@ export function ReportMenu({ report, actionNames }) {
 		navigation.navigate(routeName, { reportId: report.id });
 
 	const actions = {
+		viewUnsentChanges: {
+			label: "Unsent changes",
+			icon: "cloud-upload-outline",
+			onPress: () => navigation.navigate("Sync"),
+		},
 		correctPosition: {
 			label: "Correct position",
 			icon: "location-outline",
@@ -29,6 +34,12 @@ export function ReportMenu({ report, actionNames }) {
 			icon: "arrow-undo-outline",
 			tone: "error",
 			onPress: createOpenHandler("WithdrawApproval"),
+		},
+		close: {
+			label: "Close report",
+			icon: "ban-outline",
+			tone: "error",
+			onPress: createOpenHandler("CloseReport"),
 		},
 		history: { label: "History", icon: "time-outline", onPress: createOpenHandler("History") },
 		shareCaseFile: {

@@ -17,24 +17,24 @@ export function ResidentReport({ report }) {
 	return (
 		<Section title="From the resident">
 			<Card>
-				{report.citizenDescription ? (
-					<AppText selectable>{report.citizenDescription}</AppText>
-				) : null}
-				{photos.length > 0 && (
-					<Row wraps>
-						{photos.map((photo, index) => (
-							<Touchable
-								key={photo.id}
-								aria-label={`Resident's photo ${index + 1}`}
-								onPress={() =>
-									navigation.navigate("MediaViewer", { reportId: report.id, mediaId: photo.id })
-								}
-							>
-								<MediaImage media={photo} style={styles.photo} />
-							</Touchable>
-						))}
-					</Row>
-				)}
+				<Row gap="md" wraps>
+					{photos.map((photo, index) => (
+						<Touchable
+							key={photo.id}
+							aria-label={`Resident's photo ${index + 1}`}
+							onPress={() =>
+								navigation.navigate("MediaViewer", { reportId: report.id, mediaId: photo.id })
+							}
+						>
+							<MediaImage media={photo} style={styles.photo} />
+						</Touchable>
+					))}
+					{report.citizenDescription ? (
+						<AppText selectable style={styles.description}>
+							{report.citizenDescription}
+						</AppText>
+					) : null}
+				</Row>
 			</Card>
 		</Section>
 	);
@@ -42,4 +42,6 @@ export function ResidentReport({ report }) {
 
 const styles = StyleSheet.create({
 	photo: { width: 76, height: 76 },
+	// Beside one photo, and below several.
+	description: { flexGrow: 1, flexShrink: 1, flexBasis: "60%" },
 });

@@ -57,8 +57,9 @@ function ProgressBar({ status }) {
 	);
 }
 
-export function SummaryCard({ report }) {
+export function SummaryCard({ report, queuedChange }) {
 	const distance = useDistanceText(report);
+	const coordinates = formatCoordinates(report);
 	return (
 		<Card isFlush>
 			<MiniMap report={report} />
@@ -71,15 +72,15 @@ export function SummaryCard({ report }) {
 					{report.address}
 				</AppText>
 				<AppText variant="secondary" color="textSecondary" selectable>
-					{joinParts(formatCoordinates(report), distance && `${distance} away`)}
+					{joinParts(coordinates !== report.address && coordinates, distance && `${distance} away`)}
 				</AppText>
 				<ProgressBar status={report.status} />
-				<AppText variant="secondaryStrong">{describeProgress(report)}</AppText>
+				<AppText variant="secondaryStrong">{describeProgress(report, queuedChange)}</AppText>
 				<Row isSpread wraps>
 					<AppText variant="secondary" color="textSecondary">
 						{describeReportAge(report)}
 					</AppText>
-					<SyncBadge reportId={report.id} />
+					<SyncBadge report={report} />
 				</Row>
 			</View>
 		</Card>

@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from "react";
 import { StyleSheet } from "react-native";
 
 import { SearchField } from "../../../components/forms/SearchField";
@@ -14,6 +15,27 @@ function describeConnection({ isOnline, isLive, error }) {
 	if (!isOnline) return { label: "Offline", tone: "warning" };
 	if (error) return { label: "Not updating", tone: "error" };
 	return isLive ? { label: "Live", tone: "success" } : { label: "Online", tone: "neutral" };
+}
+
+/** A keystroke renders this field at once, and the list in a transition that the next one interrupts. */
+function ReportSearchField({ query, onQueryChange }) {
+	const [shownQuery, setShownQuery] = useOptimistic(query);
+
+	function changeQuery(text) {
+		startTransition(() => {
+			setShownQuery(text);
+			onQueryChange(text);
+		});
+	}
+
+	return (
+		<SearchField
+			placeholder="Plate, street or reference"
+			value={shownQuery}
+			onChangeText={changeQuery}
+			style={styles.search}
+		/>
+	);
 }
 
 export function ReportsHeader({
@@ -38,12 +60,7 @@ export function ReportsHeader({
 			actions={<ListMapSwitch value={view} onChange={onViewChange} />}
 		>
 			<Row gap="xs" style={[styles.searchRow, sortButton && styles.searchRowWithButton]}>
-				<SearchField
-					placeholder="Plate, street or reference"
-					value={query}
-					onChangeText={onQueryChange}
-					style={styles.search}
-				/>
+				<ReportSearchField query={query} onQueryChange={onQueryChange} />
 				{sortButton}
 			</Row>
 			<FilterChips

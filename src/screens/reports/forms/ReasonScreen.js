@@ -4,26 +4,25 @@ import { AppText } from "../../../components/AppText";
 import { ChoiceList } from "../../../components/forms/ChoiceList";
 import { FormField } from "../../../components/forms/FormField";
 import { Card } from "../../../components/layout/Card";
+import { ReportGate } from "../../../components/reports/ReportGate";
 import { ReportSummary } from "../../../components/reports/ReportSummary";
 import { ReportActionForm } from "./ReportActionForm";
 import { useActionBlocker } from "./useActionBlocker";
 
-/**
- * Confirms an action on a named vehicle, with one of `reasonOptions` and a note. Without options
- * the note is the reason. `renderFollowUp(reasonCode)` adds content below the reasons.
- */
-export function ReasonForm({
+function ReasonForm({
 	report,
 	actionName,
-	consequence,
+	action,
+	describeConsequence,
 	reasonOptions,
 	renderFollowUp,
-	onSubmit,
+	onSubmit = action.run,
 	...frameProps
 }) {
 	const form = useForm({ defaultValues: { ...(reasonOptions && { reasonCode: null }), note: "" } });
 	const { control } = form;
-	const { reasonCode, note } = useWatch({ control });
+	const reasonCode = useWatch({ control, name: "reasonCode" });
+	const hasNote = useWatch({ control, compute: ({ note }) => note.trim() !== "" });
 	const blocker = useActionBlocker(report, actionName);
 	const needsNote = (code) => !reasonOptions || code === "other";
 	const validateNote = (text, values) =>
@@ -33,15 +32,16 @@ export function ReasonForm({
 	return (
 		<ReportActionForm
 			form={form}
+			action={action}
 			blocker={blocker}
-			hasUnsavedInput={Boolean(note.trim())}
+			hasUnsavedInput={hasNote}
 			onSubmit={(values) => onSubmit({ ...values, note: values.note.trim() })}
 			{...frameProps}
 		>
 			<Card>
 				<ReportSummary report={report} />
 				<AppText variant="secondary" color="textSecondary">
-					{consequence}
+					{describeConsequence(report)}
 				</AppText>
 			</Card>
 			<Card>
@@ -55,7 +55,7 @@ export function ReasonForm({
 						rules={{ required: "Choose a reason", deps: "note" }}
 					/>
 				)}
-				{renderFollowUp?.(reasonCode)}
+				{renderFollowUp?.(report, reasonCode)}
 				<FormField
 					control={control}
 					name="note"
@@ -65,5 +65,17 @@ export function ReasonForm({
 				/>
 			</Card>
 		</ReportActionForm>
+	);
+}
+
+/**
+ * Confirms `action` on a named vehicle, with one of `reasonOptions` and a note. Without options the
+ * note is the reason. `renderFollowUp(report, reasonCode)` adds content below the reasons.
+ */
+export function ReasonScreen({ reportId, title, ...formProps }) {
+	return (
+		<ReportGate reportId={reportId} title={title}>
+			{(report) => <ReasonForm title={title} report={report} {...formProps} />}
+		</ReportGate>
 	);
 }
