@@ -1,4 +1,12 @@
-import { drawWithMouse, openDrawing } from "../../../tests/support/mouseDrawing.mjs";
+import { drawWithMouse } from "../../../tests/support/mouseDrawing.mjs";
+import {
+	callDevice,
+	createReportScene,
+	disconnect,
+	pressButton,
+	selectOption,
+	waitForText,
+} from "../reportScenes.mjs";
 
 const DENT_POINTS = Array.from({ length: 13 }, (_, index) => [
 	0.63 + 0.06 * Math.cos(index / 2),
@@ -12,10 +20,10 @@ async function drawDamage(page) {
 		[0.55, 0.39],
 		[0.63, 0.38],
 	]);
-	await page.getByRole("radio", { name: "Dent" }).click();
+	await selectOption(page, "Dent");
 	await drawWithMouse(page, DENT_POINTS);
-	await page.getByRole("radio", { name: "Scratch" }).click();
-	await page.getByRole("radio", { name: "Thick" }).click();
+	await selectOption(page, "Scratch");
+	await selectOption(page, "Thick");
 	await drawWithMouse(page, [
 		[0.29, 0.58],
 		[0.28, 0.63],
@@ -24,45 +32,48 @@ async function drawDamage(page) {
 	]);
 }
 
-function createScene({ name, isMain, vehicleType = "car", continueScene }) {
-	let area, report;
-	return {
-		name,
-		isMain,
-		async getUser(preview) {
-			area = await preview.createTestArea();
-			report = await area.createReport({ status: "inspected", sheet: { type: vehicleType } });
-			return area.agent;
+function createDrawingScene({ vehicleType = "car", prepare, ...scene }) {
+	return createReportScene({
+		...scene,
+		createReport: (area) =>
+			area.createReport({ status: "inspected", sheet: { type: vehicleType } }),
+		async prepare(page, fixtures) {
+			await pressButton(page, /^Damage drawing/);
+			await page.getByRole("img", { name: / outline: / }).waitFor();
+			await prepare?.(page, fixtures);
 		},
-		async prepare(page) {
-			await openDrawing(page, report.address);
-			await continueScene?.(page, { area, report });
-		},
-	};
+	});
 }
 
 export const scenes = [
-	createScene({ name: "marked", isMain: true, continueScene: drawDamage }),
-	...["van", "motorbike", "trailer", "other"].map((vehicleType) =>
-		createScene({ name: `empty-${vehicleType}`, vehicleType }),
-	),
-	createScene({
-		name: "outline-choice",
-		continueScene: (page) => page.getByRole("button", { name: /change outline/ }).click(),
-	}),
-	createScene({
+	{ name: "marked", isMain: true, prepare: drawDamage },
+	...["van", "motorbike", "trailer", "other"].map((vehicleType) => ({
+		name: `empty-${vehicleType}`,
+		vehicleType,
+	})),
+	{ name: "outline-choice", prepare: (page) => pressButton(page, /change outline/) },
+	{ name: "offline", isMain: true, prepare: disconnect },
+	{
+		name: "saved",
+		async prepare(page) {
+			await drawDamage(page);
+			await pressButton(page, "Save drawing");
+			await waitForText(page, "Drawing saved");
+		},
+	},
+	{
 		name: "storage-full",
-		async continueScene(page) {
-			await page.evaluate(() => window.fakeDevice.setStorageFailure(true));
+		async prepare(page) {
+			await callDevice(page, "setStorageFailure", true);
 			await drawDamage(page);
 		},
-	}),
-	createScene({
+	},
+	{
 		name: "submitted-while-open",
-		async continueScene(page, { area, report }) {
+		async prepare(page, { area, report }) {
 			await drawDamage(page);
 			await area.secondAgent.post(`/reports/${report.id}/submit`, {});
-			await page.getByText(/can't be changed/).waitFor();
+			await waitForText(page, "can't be changed");
 		},
-	}),
-];
+	},
+].map(createDrawingScene);

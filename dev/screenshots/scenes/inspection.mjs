@@ -1,18 +1,26 @@
+import {
+	callDevice,
+	closeAsSecondAgent,
+	createReportScene,
+	delayRequests,
+	denyLocation,
+	disconnect,
+	failRequests,
+	fillField,
+	pressButton,
+	scrollToText,
+	selectOption,
+	waitForLoading,
+	waitForText,
+} from "../reportScenes.mjs";
+
+const DOWNLOAD_REQUEST = { method: "GET", path: /^\/media/ };
 const INSPECTED_ADDRESS = "14 Foundry Lane";
 const NEW_ADDRESS = "15 Foundry Lane";
 const NOTICED_ADDRESS = "9 Gasworks Lane";
 
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).last().click();
-const callDevice = (page, method, ...args) =>
-	page.evaluate(([name, values]) => window.fakeDevice[name](...values), [method, args]);
-const scrollTo = (page, text) =>
-	page
-		.getByText(text, { exact: true })
-		.last()
-		.evaluate((element) => element.scrollIntoView({ block: "center" }));
-
 async function openReport(page, address) {
-	await page.getByLabel("Search", { exact: true }).fill(address);
+	await fillField(page, "Search", address);
 	await page.getByText(address, { exact: true }).first().click();
 }
 
@@ -23,7 +31,7 @@ async function openSheet(page, address = INSPECTED_ADDRESS) {
 
 async function openCamera(page) {
 	await openSheet(page);
-	await callDevice(page, "setConnected", false);
+	await disconnect(page);
 	await pressButton(page, "Camera");
 }
 
@@ -37,7 +45,7 @@ async function openViewer(page) {
 	await pressButton(page, "Photo 2");
 }
 
-const agentScenes = [
+const demoScenes = [
 	{ name: "sheet", isMain: true, prepare: (page) => openSheet(page) },
 	{
 		name: "sheet-end",
@@ -61,7 +69,7 @@ const agentScenes = [
 		name: "sheet-offline",
 		async prepare(page) {
 			await openSheet(page, NEW_ADDRESS);
-			await callDevice(page, "setConnected", false);
+			await disconnect(page);
 			const selection = [{}, { kind: "video" }, { kind: "video", durationSeconds: 45 }];
 			await callDevice(page, "setNextGalleryResult", selection);
 			await pressButton(page, "Gallery");
@@ -73,7 +81,7 @@ const agentScenes = [
 		async prepare(page) {
 			await openSheet(page);
 			await callDevice(page, "setStorageFailure", true);
-			await page.getByLabel("Model", { exact: true }).fill("Focus");
+			await fillField(page, "Model", "Focus");
 			await pressButton(page, "Save sheet");
 		},
 	},
@@ -91,14 +99,14 @@ const agentScenes = [
 		async prepare(page) {
 			await callDevice(page, "setPermission", "microphone", "denied");
 			await openCamera(page);
-			await page.getByRole("radio", { name: "Video" }).click();
+			await selectOption(page, "Video");
 		},
 	},
 	{
 		name: "camera-recording",
 		async prepare(page) {
 			await openCamera(page);
-			await page.getByRole("radio", { name: "Video" }).click();
+			await selectOption(page, "Video");
 			await pressButton(page, "Start recording");
 		},
 	},
@@ -122,16 +130,15 @@ const agentScenes = [
 		isMain: true,
 		async prepare(page) {
 			await openNewOffence(page);
-			await scrollTo(page, "Use my position anyway");
+			await scrollToText(page, "Use my position anyway");
 		},
 	},
 	{
 		name: "offence-location-denied",
 		async prepare(page) {
-			await callDevice(page, "setPermission", "location", "denied");
-			await page.reload();
+			await denyLocation(page);
 			await openNewOffence(page);
-			await scrollTo(page, "Open settings");
+			await scrollToText(page, "Open settings");
 		},
 	},
 	{
@@ -169,40 +176,158 @@ const agentScenes = [
 	},
 ].map((scene) => ({ role: "agent", ...scene }));
 
-/** A scene in an area of its own, with one inspected report at the phone's position. */
-function createPrivateScene({ prepare, ...scene }) {
-	let area;
-	let report;
-	return {
-		...scene,
-		async getUser(preview) {
-			area = await preview.createTestArea();
-			report = await area.createReport({ status: "inspected", address: INSPECTED_ADDRESS });
-			return area.agent;
-		},
-		prepare: (page) => prepare(page, { area, report }),
-	};
+async function openFirstPhoto(page) {
+	await pressButton(page, /^Vehicle sheet/);
+	await pressButton(page, "Photo 1");
 }
 
-export const scenes = [
-	...agentScenes,
-	createPrivateScene({
+async function createNoticedReport(area) {
+	const report = await area.createReport();
+	const photo = await area.uploadPhoto(report, { purpose: "notice" });
+	const notice = { photoId: photo.id, placedAt: new Date().toISOString() };
+	await area.agent.post(`/reports/${report.id}/notice`, notice);
+	return report;
+}
+
+const createReportWithoutOffence = (area) =>
+	area.createReport({ status: "inspected", offence: null });
+
+const testAreaScenes = [
+	{
+		name: "sheet-complete",
+		createReport: createReportWithoutOffence,
+		prepare: (page) => pressButton(page, /^Vehicle sheet/),
+	},
+	{
+		name: "sheet-saved",
+		createReport: createReportWithoutOffence,
+		async prepare(page) {
+			await pressButton(page, /^Vehicle sheet/);
+			await pressButton(page, "Save and add offence");
+			await waitForText(page, "New offence");
+		},
+	},
+	{
+		name: "sheet-discard-draft",
+		async prepare(page) {
+			await pressButton(page, /^Vehicle sheet/);
+			await fillField(page, "Model", "Focus");
+			await pressButton(page, "Discard draft");
+		},
+	},
+	{
+		name: "sheet-refused",
+		async prepare(page) {
+			const body = {
+				code: "validation_failed",
+				fieldErrors: [{ field: "plate", code: "invalid_plate" }],
+			};
+			await callDevice(page, "stubResponses", { path: /sheet$/ }, { status: 422, body });
+			await pressButton(page, /^Vehicle sheet/);
+			await pressButton(page, "Save sheet");
+			await pressButton(page, "Edit: Vehicle sheet");
+		},
+	},
+	{
+		name: "sheet-read-only",
+		async prepare(page, { area, report }) {
+			await pressButton(page, /^Vehicle sheet/);
+			await fillField(page, "Model", "Focus");
+			await area.secondAgent.post(`/reports/${report.id}/submit`, {});
+			await waitForText(page, "now marked as submitted");
+		},
+	},
+	{
 		name: "offence",
 		isMain: true,
 		async prepare(page) {
-			await openReport(page, INSPECTED_ADDRESS);
 			await pressButton(page, "Add another offence");
-			await page.getByLabel("Motive").fill("Two flat tyres and a broken rear window.");
+			await fillField(page, "Motive", "Two flat tyres and a broken rear window.");
 			await page.getByRole("checkbox", { name: "On pavement" }).click();
 		},
-	}),
-	createPrivateScene({
-		name: "sheet-read-only",
-		async prepare(page, { area, report }) {
-			await openSheet(page);
-			await page.getByLabel("Model", { exact: true }).fill("Focus");
-			await area.secondAgent.post(`/reports/${report.id}/submit`, {});
-			await page.getByText(/now marked as submitted/).waitFor();
+	},
+	{
+		name: "offence-missing-offline",
+		createReport: createReportWithoutOffence,
+		async prepare(page) {
+			await disconnect(page);
+			await pressButton(page, "Submit for approval");
 		},
-	}),
-];
+	},
+	{
+		name: "offence-no-gps-signal",
+		configureDevice: (page) => callDevice(page, "setPosition", null),
+		async prepare(page) {
+			await pressButton(page, "Add another offence");
+			await scrollToText(page, "No GPS signal yet");
+		},
+	},
+	{
+		name: "notice-without-photo",
+		async prepare(page) {
+			await disconnect(page);
+			await pressButton(page, /^Notice · /);
+			await pressButton(page, "Save notice");
+		},
+	},
+	{
+		name: "notice-read-only",
+		async prepare(page, fixtures) {
+			await pressButton(page, /^Notice · /);
+			await closeAsSecondAgent(fixtures);
+			await waitForText(page, "now marked as closed");
+		},
+	},
+	{
+		name: "recheck-moved",
+		createReport: createNoticedReport,
+		async prepare(page) {
+			await pressButton(page, /^Recheck · /);
+			await pressButton(page, "It has moved");
+		},
+	},
+	{
+		name: "recheck-read-only",
+		createReport: createNoticedReport,
+		async prepare(page, fixtures) {
+			await pressButton(page, /^Recheck · /);
+			await closeAsSecondAgent(fixtures);
+			await waitForText(page, "now marked as closed");
+		},
+	},
+	{
+		name: "evidence-empty-offline",
+		createReport: createNoticedReport,
+		async prepare(page) {
+			await disconnect(page);
+			await pressButton(page, /^Recheck · /);
+			await pressButton(page, /^Compare with the inspection/);
+		},
+	},
+	{
+		name: "viewer-loading",
+		configureDevice: (page) => delayRequests(page, DOWNLOAD_REQUEST),
+		async prepare(page) {
+			await openFirstPhoto(page);
+			await waitForLoading(page);
+		},
+	},
+	{
+		name: "viewer-error",
+		configureDevice: (page) => failRequests(page, DOWNLOAD_REQUEST),
+		async prepare(page) {
+			await openFirstPhoto(page);
+			await waitForText(page, "Retry");
+		},
+	},
+	{
+		name: "viewer-deleted",
+		async prepare(page, { area, report }) {
+			await openFirstPhoto(page);
+			await area.secondAgent.delete(`/media/${report.media[0].id}`);
+			await waitForText(page, "has been deleted");
+		},
+	},
+].map(createReportScene);
+
+export const scenes = [...demoScenes, ...testAreaScenes];

@@ -1,5 +1,16 @@
 import { drawWithMouse } from "../../../tests/support/mouseDrawing.mjs";
 import { saveDrawingAs } from "../../../tests/support/savedDrawing.js";
+import {
+	closeAsSecondAgent,
+	createReportScene,
+	delayRequests,
+	disconnect,
+	failRequests,
+	fillField,
+	pressButton,
+	reconnect,
+	waitForText,
+} from "../reportScenes.mjs";
 
 const TOAST_DURATION_MS = 2000;
 const THEIR_STROKES = [
@@ -14,21 +25,10 @@ const THEIR_STROKES = [
 	},
 ];
 
-const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
-
-function setConnected(page, isConnected) {
-	return page.evaluate((value) => window.fakeDevice.setConnected(value), isConnected);
-}
-
-async function openReportOffline(page, report) {
-	await pressButton(page, new RegExp(report.address));
-	await setConnected(page, false);
-}
-
 async function editSheet(page, { addsPhoto } = {}) {
 	await pressButton(page, /^Vehicle sheet/);
-	await page.getByLabel("Model", { exact: true }).fill("Focus");
-	await page.getByLabel("Notes (optional)").fill("Rear window broken, seats soaked by rain.");
+	await fillField(page, "Model", "Focus");
+	await fillField(page, "Notes (optional)", "Rear window broken, seats soaked by rain.");
 	if (addsPhoto) await pressButton(page, "Gallery");
 	await pressButton(page, "Save sheet");
 }
@@ -46,119 +46,137 @@ async function saveDrawing(page) {
 }
 
 async function openSync(page) {
+	await pressButton(page, "Back");
 	await page.getByRole("tab", { name: "Settings" }).click();
 	await pressButton(page, /^Sync/);
 }
 
-async function leaveReportForSync(page) {
-	await pressButton(page, "Back");
-	await openSync(page);
-}
-
-async function queueVisit(page, report) {
-	await openReportOffline(page, report);
+async function queueVisit(page) {
+	await disconnect(page);
 	await editSheet(page, { addsPhoto: true });
 	await saveDrawing(page);
 }
 
-async function refuseSheet(page, { area, report }) {
-	await openReportOffline(page, report);
+async function causeSheetRefusal(page, fixtures) {
+	await disconnect(page);
 	await editSheet(page);
-	await area.secondAgent.post(`/reports/${report.id}/close`, { reasonCode: "vehicle_absent" });
-	await setConnected(page, true);
-	await page.getByText("Vehicle sheet was not accepted").waitFor();
+	await closeAsSecondAgent(fixtures);
+	await reconnect(page);
+	await waitForText(page, "Vehicle sheet was not accepted");
 }
 
-async function causeSheetConflict(page, { area, report }) {
-	await openReportOffline(page, report);
+async function causeSheetConflict(page, { area, report }, { queuesSubmit } = {}) {
+	await disconnect(page);
 	await editSheet(page);
+	if (queuesSubmit) await pressButton(page, "Submit for approval");
 	const theirSheet = { ...report.sheet, condition: "wreck", valueBand: "none" };
 	const { reportId, photoIds, updatedAt, updatedBy, ...fields } = theirSheet;
 	await area.secondAgent.put(`/reports/${reportId}/sheet`, fields);
-	await setConnected(page, true);
-	await page.getByText("Updated by someone else").waitFor();
+	await reconnect(page);
+	await waitForText(page, "Updated by someone else");
 }
 
-function createScene(name, prepareScene, { isMain } = {}) {
-	let area, report;
-	return {
-		name,
-		isMain,
-		async getUser(preview) {
-			area = await preview.createTestArea();
-			report = await area.createReport({ status: "inspected" });
-			return area.agent;
-		},
-		async prepare(page) {
-			await prepareScene(page, { area, report });
+function createSyncScene({ prepare, ...scene }) {
+	return createReportScene({
+		...scene,
+		async prepare(page, fixtures) {
+			await prepare(page, fixtures);
 			await page.waitForTimeout(TOAST_DURATION_MS);
 		},
-	};
+	});
 }
 
 export const scenes = [
-	createScene("synced", openSync),
-	createScene(
-		"waiting",
-		async (page, { report }) => {
-			await queueVisit(page, report);
-			await pressButton(page, /^Offence/);
-			await page.getByLabel("Motive", { exact: true }).fill("Moss on the windscreen");
-			await pressButton(page, "Back");
-			await leaveReportForSync(page);
+	{ name: "synced", prepare: openSync },
+	{
+		name: "offline",
+		async prepare(page) {
+			await disconnect(page);
+			await openSync(page);
 		},
-		{ isMain: true },
-	),
-	createScene("uploading", async (page, { report }) => {
-		await queueVisit(page, report);
-		await leaveReportForSync(page);
-		await page.evaluate(
-			() => void window.fakeDevice.delayRequests({ method: "POST", path: "/media" }),
-		);
-		await setConnected(page, true);
-		await pressButton(page, /^Photo, Uploading/);
-	}),
-	createScene("retrying", async (page, { report }) => {
-		await queueVisit(page, report);
-		await leaveReportForSync(page);
-		await page.evaluate(
-			() =>
-				void window.fakeDevice.stubResponses(
-					{ path: /sheet$/, count: 99 },
-					{ status: 503, body: {} },
-				),
-		);
-		await setConnected(page, true);
-		await pressButton(page, /^Damage drawing, /);
-	}),
-	createScene("refused-alert", refuseSheet),
-	createScene(
-		"refused",
-		async (page, fixtures) => {
-			await refuseSheet(page, fixtures);
-			await leaveReportForSync(page);
+	},
+	{
+		name: "syncing",
+		async prepare(page) {
+			await openSync(page);
+			await delayRequests(page, { path: "/reports" });
+			await pressButton(page, "Sync now");
+		},
+	},
+	{
+		name: "error",
+		async prepare(page) {
+			await openSync(page);
+			await failRequests(page, { path: "/reports" });
+			await pressButton(page, "Sync now");
+			await waitForText(page, "The last sync failed");
+		},
+	},
+	{
+		name: "waiting",
+		isMain: true,
+		async prepare(page) {
+			await queueVisit(page);
+			await pressButton(page, /^Offence/);
+			await fillField(page, "Motive", "Moss on the windscreen");
+			await pressButton(page, "Back");
+			await openSync(page);
+		},
+	},
+	{
+		name: "uploading",
+		async prepare(page) {
+			await queueVisit(page);
+			await openSync(page);
+			await delayRequests(page, { method: "POST", path: "/media" });
+			await reconnect(page);
+			await pressButton(page, /^Photo, Uploading/);
+		},
+	},
+	{
+		name: "retrying",
+		async prepare(page) {
+			await queueVisit(page);
+			await openSync(page);
+			await failRequests(page, { path: /sheet$/ });
+			await reconnect(page);
+			await pressButton(page, /^Damage drawing, /);
+		},
+	},
+	{ name: "refused-alert", prepare: causeSheetRefusal },
+	{
+		name: "refused",
+		isMain: true,
+		async prepare(page, fixtures) {
+			await causeSheetRefusal(page, fixtures);
+			await openSync(page);
 			await pressButton(page, "Vehicle sheet, Not accepted");
 		},
-		{ isMain: true },
-	),
-	createScene("discard", async (page, fixtures) => {
-		await refuseSheet(page, fixtures);
-		await pressButton(page, "Discard: Vehicle sheet");
-	}),
-	createScene("sheet-conflict", causeSheetConflict, { isMain: true }),
-	createScene("conflict-alert", async (page, fixtures) => {
-		await causeSheetConflict(page, fixtures);
-		await pressButton(page, "Back");
-	}),
-	createScene(
-		"drawing-conflict",
-		async (page, { area, report }) => {
-			await openReportOffline(page, report);
+	},
+	{
+		name: "discard",
+		async prepare(page, fixtures) {
+			await causeSheetRefusal(page, fixtures);
+			await pressButton(page, "Discard: Vehicle sheet");
+		},
+	},
+	{ name: "sheet-conflict", isMain: true, prepare: causeSheetConflict },
+	{
+		name: "conflict-alert",
+		async prepare(page, fixtures) {
+			await causeSheetConflict(page, fixtures, { queuesSubmit: true });
+			await pressButton(page, "Back");
+		},
+	},
+	{
+		name: "drawing-conflict",
+		isMain: true,
+		async prepare(page, { area, report }) {
+			await disconnect(page);
 			await saveDrawing(page);
 			await saveDrawingAs(area.secondAgent, report, THEIR_STROKES);
-			await setConnected(page, true);
-			await page.getByText("Updated by someone else").waitFor();
+			await reconnect(page);
+			await waitForText(page, "Updated by someone else");
 		},
-		{ isMain: true },
-	),
-];
+	},
+].map(createSyncScene);
