@@ -24,10 +24,6 @@ const PLATE_RULES = {
 };
 const VIN_RULES = { validate: (text) => isValidVin(text) || getFieldErrorMessage("invalid_vin") };
 
-// A save renders every FormField twice. These fields have the most views, and equal props then.
-const MemoizedChoiceTiles = memo(ChoiceTiles);
-const MemoizedChoiceChips = memo(ChoiceChips);
-
 function IdentifierField(props) {
 	return (
 		<FormField
@@ -60,7 +56,7 @@ export const SheetFields = memo(function SheetFields({ form, missingMessages }) 
 			</Card>
 			<Card>
 				<FormField
-					as={MemoizedChoiceTiles}
+					as={ChoiceTiles}
 					control={control}
 					name="condition"
 					label="Condition"
@@ -68,7 +64,7 @@ export const SheetFields = memo(function SheetFields({ form, missingMessages }) 
 					{...(missingMessages.condition && { error: missingMessages.condition })}
 				/>
 				<FormField
-					as={MemoizedChoiceTiles}
+					as={ChoiceTiles}
 					control={control}
 					name="valueBand"
 					label="Estimated value"
@@ -84,7 +80,7 @@ export const SheetFields = memo(function SheetFields({ form, missingMessages }) 
 			</Card>
 			<Card>
 				<FormField
-					as={MemoizedChoiceChips}
+					as={ChoiceChips}
 					control={control}
 					name="recoveryFlags"
 					label="For the crew"
