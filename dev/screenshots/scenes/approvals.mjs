@@ -1,67 +1,152 @@
-const pressButton = (page, name) => page.getByRole("button", { name }).first().click();
-const openQueue = (page) => page.getByRole("tab", { name: "Approvals" }).click();
+import {
+	createAreaScene,
+	createFirstSyncScenes,
+	failRequests,
+	goOffline,
+	openTab,
+	pressButton,
+	stallRequests,
+} from "../sceneSteps.mjs";
+
+const DECISION_REQUEST = { method: "POST", path: "/decision$" };
+const HOLD = { reasonCode: "owner_objection", note: "The owner is in hospital until Friday" };
+
+const openQueue = (page) => openTab(page, "Approvals");
 
 async function openFirstCase(page) {
 	await openQueue(page);
 	await pressButton(page, /Waiting \d|Just submitted/);
 }
 
-/** A scene on a new area, which `arrange(area)` fills; `prepare` receives what it returns. */
-function createPrivateScene(name, arrange, prepare) {
-	let fixture;
-	return {
-		name,
-		async getUser(preview) {
-			const area = await preview.createTestArea();
-			fixture = await arrange(area);
-			return area.approver;
-		},
-		prepare: (page) => prepare(page, fixture),
-	};
+async function approveOpenCase(page) {
+	await pressButton(page, /^Approve$/);
+	await pressButton(page, /^Approve ./);
 }
 
-async function createCaseWithNotice(area) {
-	const report = await area.createReport({ status: "submitted" });
+async function createCase(area) {
+	const report = await area.createReport({ status: "submitted", photoCount: 2 });
 	const photo = await area.uploadPhoto(report, { purpose: "notice" });
 	const notice = { photoId: photo.id, placedAt: new Date().toISOString() };
-	await area.agent.post(`/reports/${report.id}/notice`, notice);
-	return { area, report };
+	return { report, placeNotice: () => area.agent.post(`/reports/${report.id}/notice`, notice) };
+}
+
+async function createTwoCases(area) {
+	await area.createReport({ status: "submitted" });
+	const sheet = { plate: "YP57-OAC" };
+	await area.createReport({ status: "submitted", address: "88 Alder Road", sheet });
+}
+
+async function createHeldReport(area, status) {
+	const report = await area.createReport({ status });
+	await area.agent.post(`/reports/${report.id}/hold`, HOLD);
 }
 
 async function createLateCollection(area) {
 	const report = await area.createReport({ status: "approved" });
 	const operation = await area.createOperation({ reports: [report], status: "in_progress" });
-	await area.agent.post(`/reports/${report.id}/hold`, { reasonCode: "reported_stolen" });
+	await area.agent.post(`/reports/${report.id}/hold`, HOLD);
 	const outcome = { operationId: operation.id, outcome: "collected", destination: "North pound" };
 	await area.operator.post(`/reports/${report.id}/outcome`, outcome);
 }
 
-export const scenes = [
-	{ name: "queue", role: "approver", isMain: true, prepare: openQueue },
-	{ name: "review", role: "approver", prepare: openFirstCase },
-	{
-		name: "reject-without-reason",
+/** A scene in a new area, whose `prepare` starts on the queue's first case. */
+function createReviewScene({ arrange = createCase, prepare, ...scene }) {
+	return createAreaScene({
+		...scene,
 		role: "approver",
-		async prepare(page) {
+		arrange,
+		async prepare(page, fixture) {
 			await openFirstCase(page);
+			await prepare?.(page, fixture);
+		},
+	});
+}
+
+export const scenes = [
+	{
+		name: "queue",
+		role: "approver",
+		isMain: true,
+		async prepare(page) {
+			await openQueue(page);
+			const firstCase = page.getByRole("button", { name: /Waiting \d/ }).first();
+			await firstCase.locator("img").first().waitFor({ state: "attached" });
+		},
+	},
+	...createFirstSyncScenes("approver", "Approvals"),
+	createAreaScene({
+		name: "empty-with-late-collection",
+		role: "approver",
+		arrange: createLateCollection,
+		async prepare(page) {
+			await openQueue(page);
+			await page.getByText("Nothing to approve").waitFor();
+		},
+	}),
+	{ name: "review", role: "approver", prepare: openFirstCase },
+	createReviewScene({
+		name: "reject-without-reason",
+		async prepare(page) {
 			await pressButton(page, /^Reject$/);
 			await pressButton(page, /^Reject ./);
 		},
-	},
-	{
-		...createPrivateScene("running-notice", createCaseWithNotice, async (page) => {
-			await openFirstCase(page);
-			await pressButton(page, /^Approve$/);
-		}),
-		isMain: true,
-	},
-	createPrivateScene("changed", createCaseWithNotice, async (page, { area, report }) => {
-		await openFirstCase(page);
-		await area.agent.post(`/reports/${report.id}/hold`, { reasonCode: "owner_objection" });
-		await page.getByText("This report has changed").waitFor();
 	}),
-	createPrivateScene("empty-with-late-collection", createLateCollection, async (page) => {
-		await openQueue(page);
-		await page.getByText("Nothing to approve").waitFor();
+	createReviewScene({
+		name: "running-notice",
+		isMain: true,
+		arrange: async (area) => (await createCase(area)).placeNotice(),
+		prepare: (page) => pressButton(page, /^Approve$/),
+	}),
+	createReviewScene({ name: "held", arrange: (area) => createHeldReport(area, "submitted") }),
+	createReviewScene({
+		name: "held-duplicate",
+		async arrange(area) {
+			await createHeldReport(area, "inspected");
+			await area.createReport({ status: "submitted" });
+		},
+	}),
+	createReviewScene({
+		name: "offline",
+		async prepare(page) {
+			await pressButton(page, /^Approve$/);
+			await goOffline(page);
+		},
+	}),
+	createReviewScene({
+		name: "saving",
+		async prepare(page) {
+			await stallRequests(page, DECISION_REQUEST);
+			await approveOpenCase(page);
+		},
+	}),
+	createReviewScene({
+		name: "save-error",
+		async prepare(page) {
+			await failRequests(page, DECISION_REQUEST);
+			await approveOpenCase(page);
+			await page.getByText(/not responding/).waitFor();
+		},
+	}),
+	createReviewScene({
+		name: "next-case",
+		arrange: createTwoCases,
+		async prepare(page) {
+			await approveOpenCase(page);
+			await page.getByRole("heading", { name: /^Review \d+-0002$/ }).waitFor();
+		},
+	}),
+	createReviewScene({
+		name: "changed",
+		async prepare(page, { placeNotice }) {
+			await placeNotice();
+			await page.getByText("This report has changed").waitFor();
+		},
+	}),
+	createReviewScene({
+		name: "closed-meanwhile",
+		async prepare(page, { area, report }) {
+			await area.agent.post(`/reports/${report.id}/close`, { reasonCode: "moved_by_owner" });
+			await page.getByText("This report no longer needs a decision").waitFor();
+		},
 	}),
 ];

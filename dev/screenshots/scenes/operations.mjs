@@ -1,103 +1,140 @@
-const pressButton = (page, name) => page.getByRole("button", { name }).first().click();
-const openList = (page) => page.getByRole("tab", { name: "Operations" }).click();
-const goOffline = (page) => page.evaluate(() => window.fakeDevice.setConnected(false));
+import {
+	createAreaScene,
+	createFirstSyncScenes,
+	failRequests,
+	goOffline,
+	openTab,
+	pressButton,
+	stallRequests,
+} from "../sceneSteps.mjs";
+
+const UPDATE_REQUEST = { method: "PATCH", path: "^/operations/" };
+const HOLD = { reasonCode: "reported_stolen", note: "The police will recover it" };
+
+const openList = (page) => openTab(page, "Operations");
 
 async function openOperation(page, statusLabel = /In progress/) {
 	await openList(page);
 	await pressButton(page, statusLabel);
 }
 
-async function openPicker(page) {
+async function openNewForm(page) {
 	await openList(page);
 	await pressButton(page, "New operation");
+}
+
+async function openPicker(page) {
+	await openNewForm(page);
 	await pressButton(page, "Choose vehicles");
 	for (const index of [2, 0, 1]) await page.getByRole("checkbox").nth(index).click();
 }
 
-function createDemoScene(name, prepare, isMain) {
-	return { name, role: "operator", isMain, prepare };
-}
-
-/** A scene on a new area with one operation in progress, which `prepare` may change. */
-function createPrivateScene(name, prepare) {
-	let fixture;
-	return {
-		name,
-		async getUser(preview) {
-			const area = await preview.createTestArea();
-			const reports = [
-				await area.createReport({ status: "approved" }),
-				await area.createReport({
-					status: "approved",
-					address: "88 Alder Road",
-					lng: area.center.lng + 0.004,
-					sheet: { plate: "YP57-OAC" },
-				}),
-			];
-			const operation = await area.createOperation({ reports, status: "in_progress" });
-			fixture = { area, reports, operation };
-			return area.operator;
-		},
-		async prepare(page) {
-			await openOperation(page);
-			await prepare(page, fixture);
-		},
-	};
+async function recordOutcome(page, outcomeLabel) {
+	await pressButton(page, outcomeLabel);
+	await pressButton(page, /^Mark /);
+	await page.getByRole("button", { name: /^Mark / }).waitFor({ state: "detached" });
 }
 
 async function holdFirstStop(page, { area, reports }) {
-	const hold = { reasonCode: "reported_stolen", note: "The police will recover it" };
-	await area.agent.post(`/reports/${reports[0].id}/hold`, hold);
+	await area.agent.post(`/reports/${reports[0].id}/hold`, HOLD);
 	await page.getByRole("heading", { name: "Do not collect" }).waitFor();
 }
 
-export const scenes = [
-	createDemoScene("list", openList, true),
-	createDemoScene("detail", (page) => openOperation(page), true),
-	createDemoScene("detail-stops", async (page) => {
-		await openOperation(page, /Planned/);
-		await page.getByRole("button", { name: "Cancel operation" }).scrollIntoViewIfNeeded();
+async function createStartedOperation(area) {
+	const reports = [
+		await area.createReport({ status: "approved" }),
+		await area.createReport({
+			status: "approved",
+			address: "88 Alder Road",
+			lng: area.center.lng + 0.004,
+			sheet: { plate: "YP57-OAC" },
+		}),
+	];
+	return { reports, operation: await area.createOperation({ reports, status: "in_progress" }) };
+}
+
+function createDemoScene(name, prepare, { isMain } = {}) {
+	return { name, role: "operator", isMain, prepare };
+}
+
+/** A scene in a new area, whose `prepare` starts on an operation in progress and may change it. */
+function createCrewScene(name, prepare) {
+	return createAreaScene({
+		name,
+		role: "operator",
+		arrange: createStartedOperation,
+		async prepare(page, fixture) {
+			await openOperation(page);
+			await prepare(page, fixture);
+		},
+	});
+}
+
+const listScenes = [
+	createDemoScene("list", openList, { isMain: true }),
+	...createFirstSyncScenes("operator", "Operations"),
+	createAreaScene({ name: "empty", role: "operator", prepare: openList }),
+];
+
+const planningScenes = [
+	createDemoScene("form-errors", async (page) => {
+		await openNewForm(page);
+		await page.getByRole("button", { name: "Truck 1" }).waitFor();
+		await pressButton(page, "Create operation");
 	}),
-	createDemoScene("stop-actions", async (page) => {
-		await openOperation(page, /Planned/);
-		await pressButton(page, /^Stop 2,/);
+	createDemoScene("picker-list", openPicker, { isMain: true }),
+	createDemoScene("picker-no-results", async (page) => {
+		await openPicker(page);
+		await page.getByPlaceholder("Plate or street").last().fill("ZZ99");
 	}),
-	createDemoScene("summary", async (page) => {
-		await openList(page);
-		await page.getByRole("radio", { name: "Finished" }).click();
-		await pressButton(page, /Done/);
-	}),
-	createDemoScene("collected", async (page) => {
-		await openOperation(page);
-		await pressButton(page, /^Collected$/);
-	}),
-	createDemoScene("could-not-collect", async (page) => {
-		await openOperation(page);
-		await pressButton(page, /^Could not collect$/);
-		await pressButton(page, /^Leave /);
-	}),
-	createDemoScene("offline-outcome", async (page) => {
-		await openOperation(page);
-		await goOffline(page);
-		await pressButton(page, /^Not found$/);
-		await pressButton(page, /^Mark /);
-		await page.getByRole("button", { name: "Cancel operation" }).scrollIntoViewIfNeeded();
-	}),
-	createDemoScene("picker-list", openPicker),
 	createDemoScene("picker-map", async (page) => {
 		await openPicker(page);
 		await page.getByRole("radio", { name: "Map" }).last().click();
+	}),
+	createAreaScene({
+		name: "picker-empty",
+		role: "operator",
+		async prepare(page) {
+			await openNewForm(page);
+			await pressButton(page, "Choose vehicles");
+		},
 	}),
 	createDemoScene(
 		"form",
 		async (page) => {
 			await openPicker(page);
 			await pressButton(page, /^Done$/);
-			await page.getByLabel("Truck").fill("Flatbed 4");
+			await pressButton(page, /^Truck 1$/);
 			await pressButton(page, "Shortest order");
 		},
-		true,
+		{ isMain: true },
 	),
+	createCrewScene("form-offline", async (page) => {
+		await pressButton(page, "Edit operation");
+		await goOffline(page);
+	}),
+	createCrewScene("form-saving", async (page) => {
+		await stallRequests(page, UPDATE_REQUEST);
+		await pressButton(page, "Edit operation");
+		await pressButton(page, "Save operation");
+	}),
+	createCrewScene("form-ended", async (page, { area, operation }) => {
+		await pressButton(page, "Edit operation");
+		const cancellation = { status: "cancelled", version: operation.version };
+		await area.operator.patch(`/operations/${operation.id}`, cancellation);
+		await pressButton(page, "I understand");
+	}),
+	createCrewScene("conflict", async (page, { area, reports, operation }) => {
+		await pressButton(page, "Edit operation");
+		await page.getByLabel("Truck", { exact: true }).fill("Crane 1");
+		const reportIds = reports.map(({ id }) => id).reverse();
+		await area.operator.patch(`/operations/${operation.id}`, {
+			reportIds,
+			version: operation.version,
+		});
+		await pressButton(page, "Save operation");
+		await page.getByText("Updated by someone else").waitFor();
+	}),
 	createDemoScene("add-to-operation", async (page) => {
 		await page.getByRole("radio", { name: /^Approved/ }).click();
 		await page
@@ -108,26 +145,82 @@ export const scenes = [
 		await pressButton(page, "Add to operation");
 		await page.getByRole("radio", { name: /–/ }).first().click();
 	}),
-	{
-		name: "empty",
-		getUser: async (preview) => (await preview.createTestArea()).operator,
-		prepare: openList,
-	},
-	createPrivateScene("hold-alert", holdFirstStop),
-	createPrivateScene("held-confirmation", async (page, fixture) => {
+	createAreaScene({
+		name: "add-to-operation-empty",
+		role: "operator",
+		arrange: (area) => area.createReport({ status: "approved" }),
+		async prepare(page) {
+			await pressButton(page, /14 Foundry Lane/);
+			await pressButton(page, "Add to operation");
+		},
+	}),
+];
+
+const crewScenes = [
+	createDemoScene("detail", (page) => openOperation(page), { isMain: true }),
+	createDemoScene("detail-stops", async (page) => {
+		await openOperation(page, /Planned/);
+		await page.getByRole("button", { name: "Cancel operation" }).scrollIntoViewIfNeeded();
+	}),
+	createDemoScene("stop-actions", async (page) => {
+		await openOperation(page, /Planned/);
+		await pressButton(page, /^Stop 2,/);
+	}),
+	createCrewScene("location-denied", async (page) => {
+		await page.evaluate(() => window.fakeDevice.setPermission("location", "denied"));
+		await page.reload();
+		await openOperation(page);
+		await pressButton(page, "Shortest order");
+		await page.getByText("Location is off").waitFor();
+	}),
+	createCrewScene("cancel-error", async (page) => {
+		await failRequests(page, UPDATE_REQUEST);
+		await pressButton(page, "Cancel operation");
+		await pressButton(page, "Yes, cancel it");
+		await page.getByText(/not responding/).waitFor();
+	}),
+	createDemoScene(
+		"collected",
+		async (page) => {
+			await openOperation(page);
+			await pressButton(page, /^Collected$/);
+		},
+		{ isMain: true },
+	),
+	createCrewScene("not-found", (page) => pressButton(page, /^Not found$/)),
+	createCrewScene("could-not-collect", async (page) => {
+		await pressButton(page, /^Could not collect$/);
+		await pressButton(page, /^Leave /);
+	}),
+	createCrewScene("offline-outcome", async (page) => {
+		await goOffline(page);
+		await recordOutcome(page, /^Not found$/);
+	}),
+	createCrewScene("offline-summary", async (page) => {
+		await goOffline(page);
+		await recordOutcome(page, /^Collected$/);
+		await recordOutcome(page, /^Not found$/);
+	}),
+	createDemoScene("summary", async (page) => {
+		await openList(page);
+		await page.getByRole("radio", { name: "Finished" }).click();
+		await pressButton(page, /Done/);
+	}),
+	createCrewScene("hold-alert", holdFirstStop),
+	createCrewScene("held-confirmation", async (page, fixture) => {
 		await pressButton(page, /^Collected$/);
 		await holdFirstStop(page, fixture);
 		await pressButton(page, "I understand");
 	}),
-	createPrivateScene("conflict", async (page, { area, reports, operation }) => {
-		await pressButton(page, "Edit operation");
-		await page.getByLabel("Truck").fill("Crane 1");
-		const reportIds = reports.map(({ id }) => id).reverse();
-		await area.operator.patch(`/operations/${operation.id}`, {
-			reportIds,
-			version: operation.version,
-		});
-		await pressButton(page, "Save operation");
-		await page.getByText("Updated by someone else").waitFor();
+	createCrewScene("withdrawn-stop", async (page, fixture) => {
+		await holdFirstStop(page, fixture);
+		await pressButton(page, "I understand");
+		const { area, reports } = fixture;
+		const { version } = await area.getReport(reports[0]);
+		const withdrawal = { note: "The vehicle is stolen", version };
+		await area.approver.post(`/reports/${reports[0].id}/withdraw-approval`, withdrawal);
+		await pressButton(page, /^Report no longer available/);
 	}),
 ];
+
+export const scenes = [...listScenes, ...planningScenes, ...crewScenes];
