@@ -48,7 +48,7 @@ export function ApprovalsScreen() {
 				<TabHeader
 					title="Approvals"
 					subtitle={describeQueue(queue.length, hasSynced)}
-					dotTone={isOnline ? "success" : "warning"}
+					dotTone={isOnline && hasSynced ? "success" : "warning"}
 				/>
 			}
 			offlineMessage={DECISION_OFFLINE_MESSAGE}

@@ -59,6 +59,7 @@ function DecisionForm({ report, decision, opensNextCase }) {
 	}
 
 	function changeDecision(newDecision) {
+		if (isSaving) return;
 		form.clearErrors();
 		navigation.setParams({ decision: newDecision });
 	}

@@ -13,13 +13,14 @@ export function EvidenceStrip({ report }) {
 	const drawing = report.drawing && findMedia(report, report.drawing.imageId);
 	const photos = listPhotos(report, "inspection").slice(0, MAX_TILE_COUNT - (drawing ? 1 : 0));
 	const tiles = drawing ? [...photos, drawing] : photos;
+	const isSingle = tiles.length === 1;
 	return (
-		<Row gap="xs" style={styles.strip}>
+		<Row style={[styles.strip, isSingle && styles.singleTileStrip]}>
 			{tiles.map((media, index) => (
 				<MediaImage
 					key={media.id}
 					media={media}
-					variant={tiles.length === 1 ? "full" : "thumbnail"}
+					variant={isSingle ? "full" : "thumbnail"}
 					style={[styles.tile, index === 0 && styles.firstTile, { borderColor: colors.outline }]}
 				/>
 			))}
@@ -28,7 +29,8 @@ export function EvidenceStrip({ report }) {
 }
 
 const styles = StyleSheet.create({
-	strip: { height: 116, alignItems: "stretch", gap: 6 },
+	strip: { width: "100%", aspectRatio: 2.9, alignItems: "stretch", gap: 6 },
+	singleTileStrip: { aspectRatio: 2.1 },
 	tile: { flex: 1, borderWidth: 1 },
 	firstTile: { flex: 2 },
 });

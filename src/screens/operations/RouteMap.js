@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppMap } from "../../components/maps/AppMap";
 import { MapPin } from "../../components/maps/MapPin";
@@ -10,6 +10,7 @@ import { spacing } from "../../theme/metrics";
 
 // Leaves room for the pins at the edges.
 const REGION_SCALE = 1.7;
+const WINDOW_HEIGHT_SHARE = 0.2;
 
 function getPinProps({ state, number }, isNext, colors) {
 	if (state === "pending") {
@@ -24,13 +25,14 @@ function getPinProps({ state, number }, isNext, colors) {
 export function RouteMap({ stops, nextStop }) {
 	const { Polyline } = useAdapters().maps;
 	const { colors } = useAppearance();
+	const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
 	const locatedStops = stops.filter(({ report }) => report);
 	const positions = locatedStops.map(({ report: { lat, lng } }) => ({ lat, lng }));
 	if (positions.length === 0) return null;
 
 	const region = computeRegion(positions, REGION_SCALE);
 	return (
-		<View style={styles.frame}>
+		<View style={[styles.frame, { height }]}>
 			<AppMap
 				key={Object.values(region).join()}
 				accessibilityLabel="Route map"
@@ -52,9 +54,5 @@ export function RouteMap({ stops, nextStop }) {
 }
 
 const styles = StyleSheet.create({
-	frame: {
-		height: 170,
-		marginHorizontal: -spacing.lg,
-		marginTop: -spacing.lg,
-	},
+	frame: { marginHorizontal: -spacing.lg, marginTop: -spacing.lg },
 });
