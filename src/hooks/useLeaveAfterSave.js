@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 
 /**
@@ -7,14 +7,16 @@ import { useEffect, useEffectEvent, useState } from "react";
  */
 export function useLeaveAfterSave(nextRoute) {
 	const navigation = useNavigation();
+	const isFocused = useIsFocused();
 	const [isSaved, setIsSaved] = useState(false);
 
 	const leaveScreen = useEffectEvent(() =>
 		nextRoute ? navigation.replace(nextRoute.name, nextRoute.params) : navigation.goBack(),
 	);
+	// Both actions apply to the top screen, which after a slow save may be another one.
 	useEffect(() => {
-		if (isSaved) leaveScreen();
-	}, [isSaved]);
+		if (isSaved && isFocused) leaveScreen();
+	}, [isSaved, isFocused]);
 
 	return { isSaved, markSaved: () => setIsSaved(true) };
 }

@@ -170,3 +170,18 @@ test("a hold on another report of the plate disables Approve and links to that r
 	expect(await screen.findByLabelText(`Open report ${heldReport.referenceNumber}`)).toBeEnabled();
 	expect(screen.getByLabelText("Approve")).toBeDisabled();
 });
+
+test("a slow decision does not close a screen that was opened meanwhile", async () => {
+	await area.createReport({ status: "submitted" });
+	const device = await openOnlyCase();
+	const request = device.delayRequests({ path: /decision$/ });
+	await pressButton("Approve");
+	await pressButton(APPROVE_LABEL);
+	await pressLabel("Full report");
+
+	request.release();
+	await screen.findByText("KX09-RTV approved");
+	await pressButton("More actions");
+
+	expect(await screen.findByText("Share case file")).toBeOnTheScreen();
+});
