@@ -1,9 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { Modal, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 
 import { Button } from "../../../components/Button";
+import { AppModal } from "../../../components/feedback/AppModal";
 import { EmptyState } from "../../../components/feedback/EmptyState";
 import { QueryContent } from "../../../components/feedback/QueryContent";
 import { SearchField } from "../../../components/forms/SearchField";
@@ -81,12 +82,7 @@ function TimezoneList({ timezones, selectedName, onSelect }) {
 export function TimezonePicker({ selectedName, onSelect, onClose }) {
 	const query = useTimezones();
 	return (
-		<Modal
-			statusBarTranslucent
-			navigationBarTranslucent
-			aria-label={TITLE}
-			onRequestClose={onClose}
-		>
+		<AppModal label={TITLE} onClose={onClose}>
 			<Screen
 				header={<StackHeader title={TITLE} onBack={onClose} />}
 				offlineMessage="Offline"
@@ -98,7 +94,7 @@ export function TimezonePicker({ selectedName, onSelect, onClose }) {
 					)}
 				</QueryContent>
 			</Screen>
-		</Modal>
+		</AppModal>
 	);
 }
 
