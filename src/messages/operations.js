@@ -74,7 +74,7 @@ export function describeWithdrawal({ state, report }) {
 
 /** Names the vehicle that a 409 `plate_held` refers to. */
 export function describeHeldPlate({ fieldErrors }) {
-	const plate = fieldErrors[0].params.plate;
+	const plate = fieldErrors[0]?.params.plate ?? "one of the vehicles";
 	return `Another report of ${plate} is on hold. Remove this stop, or ask an approver to release the hold.`;
 }
 
