@@ -85,8 +85,8 @@ function simplifyRing(ring, region) {
 	const keptVertices = ring.slice(0, 1);
 	for (const [lat, lng] of ring) {
 		const [keptLat, keptLng] = keptVertices.at(-1);
-		const distanceFromCentre = Math.hypot(lat - region.lat, lng - region.lng);
-		const tolerance = Math.max(region.latDelta, distanceFromCentre) / DISPLAY_RESOLUTION;
+		const distanceFromCenter = Math.hypot(lat - region.lat, lng - region.lng);
+		const tolerance = Math.max(region.latDelta, distanceFromCenter) / DISPLAY_RESOLUTION;
 		if (Math.hypot(lat - keptLat, lng - keptLng) > tolerance) keptVertices.push([lat, lng]);
 	}
 	return keptVertices;

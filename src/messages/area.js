@@ -79,5 +79,5 @@ export function describeHiddenReports(hiddenCount) {
 }
 
 export function describeBlockingReports(blockingCount) {
-	return `It would hide ${formatCount(blockingCount, "vehicle")} approved for removal. Keep those inside, or save once they are collected or their approval is withdrawn.`;
+	return `It would hide ${formatCount(blockingCount, "vehicle")} approved for removal. A vehicle must stay inside until it is collected or its approval is withdrawn.`;
 }

@@ -24,7 +24,7 @@ export const FEED_HEALTH_OPTIONS = {
 };
 
 export const GEOREPORT_NOTE =
-	"GeoReport can't take status updates, so residents won't see their report's progress.";
+	"This kind of system can't take updates, so residents won't see their report's progress.";
 
 const FEED_FAILURE_MESSAGES = {
 	host_not_allowed:

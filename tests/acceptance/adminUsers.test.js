@@ -154,14 +154,22 @@ describe("users", () => {
 		expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
 	});
 
-	test("a deactivated user can be reactivated", async () => {
+	test("a deactivation reaches the server", async () => {
 		const area = await createTestArea();
 		await openUser(area, /Second Agent/);
 
 		await pressButton("Deactivate account");
 		await pressButton("Deactivate");
+
 		await screen.findByText("Account deactivated");
 		expect((await getUser(area, area.secondAgent)).active).toBe(false);
+	});
+
+	test("a deactivated user can be reactivated", async () => {
+		const area = await createTestArea();
+		await area.admin.patch(`/users/${area.secondAgent.id}`, { active: false, version: 1 });
+		await openUser(area, /Second Agent/);
+
 		await pressButton("Reactivate account");
 		await pressButton("Reactivate");
 

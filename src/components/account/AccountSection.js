@@ -22,18 +22,18 @@ export function AccountSection() {
 					onPress={() => navigate("ChangePassword")}
 				/>
 				<ListRow
-					icon="trash-outline"
-					tone="error"
-					title="Delete my data"
-					subtitle={deletionRequest && describeDeletionDeadline(deletionRequest)}
-					onPress={() => navigate("DeleteAccount")}
-				/>
-				<ListRow
 					icon="log-out-outline"
 					tone="neutral"
 					title="Sign out"
 					hasChevron={false}
 					onPress={() => setIsSigningOut(true)}
+				/>
+				<ListRow
+					icon="trash-outline"
+					tone="error"
+					title="Delete my data"
+					subtitle={deletionRequest && describeDeletionDeadline(deletionRequest)}
+					onPress={() => navigate("DeleteAccount")}
 				/>
 			</ListCard>
 			{isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}

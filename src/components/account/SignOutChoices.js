@@ -1,6 +1,6 @@
 import { ActivityIndicator } from "react-native-paper";
 
-import { useUnsentWork } from "../../hooks/account/useSignOut";
+import { useUnsentWork } from "../../hooks/account/useUnsentWork";
 import { useIsOnline } from "../../hooks/sync/useSyncStatus";
 import { describeUnsentWork } from "../../messages/account";
 import { formatCount } from "../../messages/format";

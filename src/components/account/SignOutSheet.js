@@ -1,6 +1,7 @@
 import { useState } from "react";
 
-import { useSignOut, useUnsentWork } from "../../hooks/account/useSignOut";
+import { useSignOut } from "../../hooks/account/useSignOut";
+import { useUnsentWork } from "../../hooks/account/useUnsentWork";
 import { describeUnsentWork } from "../../messages/account";
 import { AppText } from "../AppText";
 import { Button } from "../Button";

@@ -22,6 +22,11 @@ export function useResetPassword() {
 	return useSessionStart((auth, request) => auth.resetPassword(request), "Password changed");
 }
 
+/** Returns a function that opens the stored session again, after it failed to load. */
+export function useRestoreSession() {
+	return useServices().session.restore;
+}
+
 export function useRequestPasswordReset() {
 	const { auth } = useServices().session.publicApi;
 	return useAction(({ email }) => auth.requestPasswordReset(email), { showsErrorToast: false });

@@ -2,25 +2,12 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { useServices } from "../../context/ServicesContext";
 import { useWorkspace } from "../../context/SessionContext";
-import { isItemStopped } from "../../domain/unsentWork";
 import { listSendableItems } from "../../services/outbox/ordering";
-import { useDrafts } from "../sync/useDrafts";
 import { useOutboxItems } from "../sync/useOutbox";
 import { useAction } from "../useAction";
+import { useUnsentWork } from "./useUnsentWork";
 
 const ERASE_FAILED_MESSAGE = "Some data couldn't be removed from this phone.";
-
-/** Counts what exists only on this phone. */
-export function useUnsentWork() {
-	const items = useOutboxItems();
-	const draftCount = useDrafts().length;
-	return {
-		draftCount,
-		itemCount: items.length,
-		stoppedCount: items.filter(isItemStopped).length,
-		hasUnsentWork: items.length + draftCount > 0,
-	};
-}
 
 /** `syncFirst` sends the outbox, and signs out once nothing remains that exists only here. */
 export function useSignOut() {

@@ -14,7 +14,7 @@ import { useAssignmentCheck } from "../../hooks/account/useAssignmentCheck";
 import { useOwnDeletionRequest } from "../../hooks/account/useOwnDeletionRequest";
 import { formatEmail } from "../../messages/account";
 import { getErrorMessage } from "../../messages/errors";
-import { formatTime } from "../../messages/format";
+import { formatTime, joinLines } from "../../messages/format";
 
 function describeCheck({ isChecking, error, checkedAt }) {
 	if (error) return getErrorMessage(error);
@@ -69,7 +69,7 @@ export function AwaitingAssignmentScreen({ navigation }) {
 					onPress={() => navigation.navigate("AcceptInvite")}
 				/>
 				<AppText variant="secondary" color="textSecondary" isCentered>
-					Signed in as {formatEmail(user.email)}
+					{joinLines("Signed in as", formatEmail(user.email))}
 				</AppText>
 			</Card>
 			{!canCreateArea && <CheckRow check={check} />}

@@ -1,10 +1,10 @@
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Screen } from "../../components/layout/Screen";
-import { useServices } from "../../context/ServicesContext";
+import { useRestoreSession } from "../../hooks/account/useSignIn";
 
 export function LoadFailedScreen() {
-	const { session } = useServices();
+	const restoreSession = useRestoreSession();
 	return (
 		<Screen header={null}>
 			<EmptyState
@@ -13,7 +13,7 @@ export function LoadFailedScreen() {
 				title="Couldn't open your data"
 				message="Kerbline couldn't read this phone's storage. Nothing has been deleted."
 			>
-				<Button label="Retry" icon="refresh" onPress={() => session.restore()} />
+				<Button label="Retry" icon="refresh" onPress={restoreSession} />
 			</EmptyState>
 		</Screen>
 	);

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Badge } from "../../components/Badge";
 import { ListRow } from "../../components/layout/ListRow";
-import { useUnsentWork } from "../../hooks/account/useSignOut";
+import { useUnsentWork } from "../../hooks/account/useUnsentWork";
 import { useSyncStatus } from "../../hooks/sync/useSyncStatus";
 import { formatDateTime } from "../../messages/format";
 

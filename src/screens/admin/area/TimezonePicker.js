@@ -23,12 +23,13 @@ const TITLE = "Choose a time zone";
 const RowDivider = () => <Divider bold />;
 
 function TimezoneRow({ timezone: { name, country, region }, isSelected, onSelect }) {
+	const city = getTimezoneCity(name);
 	return (
 		<ListRow
 			role="radio"
 			aria-checked={isSelected}
 			title={country}
-			subtitle={joinParts(getTimezoneCity(name), region)}
+			subtitle={joinParts(city, region !== city && region)}
 			trailing={isSelected && <Icon name="checkmark-circle" size={22} tone="accent" />}
 			hasChevron={false}
 			onPress={() => onSelect(name)}
