@@ -1,26 +1,27 @@
-const UNKNOWN_CODE = "5f1c09be72d84a6390c3e8a41b7d26f0";
+import { goOffline, pressButton, stallRequests } from "../sceneSteps.mjs";
+import {
+	createQueryScenes,
+	createTabSceneFactory,
+	createUserGetter,
+	fillField,
+	stubResponses,
+	waitForText,
+} from "../tabScenes.mjs";
 
-const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
-const fillField = (page, label, text) => page.getByLabel(label, { exact: true }).fill(text);
-const waitForText = (page, text) => page.getByText(text).last().waitFor();
-const goOffline = (page) => page.evaluate(() => window.fakeDevice.setConnected(false));
-const getTestUser = (name) => async (preview) => (await preview.createTestArea())[name];
+const UNKNOWN_CODE = "5f1c09be72d84a6390c3e8a41b7d26f0";
+const DELETION_BUTTON_NAMES = ["Delete my data", "Request deletion", "Delete my account"];
+
+const createSettingsScene = createTabSceneFactory("Settings", "agent");
 
 async function openLink(page, url) {
 	await page.getByRole("heading").first().waitFor();
 	await page.evaluate((url) => window.fakeDevice.emitLink(url), url);
 }
 
-function stubResponse(page, path, status, body) {
-	return page.evaluate(
-		([path, response]) => void window.fakeDevice.stubResponses({ path, count: 100 }, response),
-		[path, { status, body }],
-	);
-}
-
-async function openSettings(page, ...buttonNames) {
-	await page.getByRole("tab", { name: "Settings" }).click();
-	for (const name of buttonNames) await pressButton(page, name);
+async function submitSignInForm(page) {
+	await fillField(page, "Email", "ines.marlow@example.com");
+	await fillField(page, "Password", "three quiet lamp posts");
+	await pressButton(page, "Sign in");
 }
 
 async function getAgentWithReport(preview) {
@@ -39,7 +40,7 @@ async function queueSheetOffline(page) {
 	await page.reload();
 }
 
-export const scenes = [
+const signInScenes = [
 	{ name: "sign-in", isMain: true, prepare: (page) => waitForText(page, "Accept an invite") },
 	{
 		name: "sign-in-offline",
@@ -49,13 +50,39 @@ export const scenes = [
 		},
 	},
 	{
+		name: "sign-in-sending",
+		async prepare(page) {
+			await stallRequests(page, { path: "/auth/login" });
+			await submitSignInForm(page);
+		},
+	},
+	{
+		name: "sign-in-refused",
+		async prepare(page) {
+			await stubResponses(page, "/auth/login", { status: 401, body: { code: "unauthenticated" } });
+			await submitSignInForm(page);
+			await waitForText(page, "incorrect");
+		},
+	},
+	{
 		name: "sign-in-deactivated",
-		getUser: getTestUser("unassigned"),
+		getUser: createUserGetter("unassigned"),
 		async prepare(page) {
 			for (const path of ["/me", "/auth/refresh"]) {
-				await stubResponse(page, path, 401, { code: "account_deactivated" });
+				await stubResponses(page, path, { status: 401, body: { code: "account_deactivated" } });
 			}
 			await waitForText(page, "Your account has been deactivated");
+		},
+	},
+	{
+		name: "storage-error",
+		async prepare(page) {
+			await page.evaluate(
+				(key) => window.fakeDevice.tables.storage.write([[key, "{"]]),
+				"kerbline/v1/session/user",
+			);
+			await page.reload();
+			await waitForText(page, "Couldn't open your data");
 		},
 	},
 	{
@@ -91,79 +118,59 @@ export const scenes = [
 		prepare: (page) => waitForText(page, "No area yet"),
 	},
 	{
-		name: "awaiting-assignment-admin",
-		getUser: getTestUser("unassigned"),
+		name: "awaiting-assignment-offline",
+		role: "unassigned",
 		async prepare(page) {
-			const user = await page.evaluate(() => {
-				const { storage } = window.fakeDevice.tables;
-				return JSON.parse(storage.get(storage.getKeys().find((key) => key.endsWith("/user"))));
-			});
-			await stubResponse(page, /^\/me$/, 200, { ...user, role: "admin" });
-			await waitForText(page, "Create your area");
+			await waitForText(page, "No area yet");
+			await goOffline(page);
+			await pressButton(page, /Check again/);
 		},
 	},
-	{ name: "settings", role: "agent", isMain: true, prepare: (page) => openSettings(page) },
-	{ name: "edit-name", role: "agent", prepare: (page) => openSettings(page, "Edit name") },
-	{
-		name: "change-password",
-		role: "agent",
-		async prepare(page) {
-			await openSettings(page, "Change password");
-			await goOffline(page);
+	{ name: "awaiting-assignment-admin", getUser: createUserGetter("unassignedAdmin") },
+];
+
+const settingsScenes = [
+	createSettingsScene("settings", [], { isMain: true }),
+	createSettingsScene("edit-name", ["Edit name"]),
+	createSettingsScene("edit-name-saved", ["Edit name", "Save name"], {
+		getUser: createUserGetter("agent"),
+		readyText: "Name saved",
+	}),
+	createSettingsScene("change-password-offline", ["Change password"], {
+		before: goOffline,
+		async after(page) {
 			await fillField(page, "Current password", "three quiet lamp posts");
 			await fillField(page, "New password", "four quiet lamp posts");
 			await pressButton(page, "Save password");
 		},
-	},
-	{
-		name: "deletion",
-		role: "agent",
-		async prepare(page) {
-			await openSettings(page, "Delete my data");
-			await waitForText(page, "What is kept");
-		},
-	},
-	{
-		name: "deletion-requested",
-		getUser: getTestUser("agent"),
-		async prepare(page) {
-			await openSettings(page, "Delete my data", "Request deletion", "Delete my account");
-			await waitForText(page, "Deletion requested");
-		},
-	},
-	{
-		name: "deletion-last-admin",
-		getUser: getTestUser("admin"),
-		async prepare(page) {
-			await openSettings(page, "Delete my data", "Request deletion", "Delete my account");
-			await waitForText(page, "only administrator");
-		},
-	},
-	{ name: "sign-out", role: "agent", prepare: (page) => openSettings(page, "Sign out") },
-	{
-		name: "pending-settings",
+	}),
+	createSettingsScene("deletion", ["Delete my data"], { readyText: "What is kept" }),
+	...createQueryScenes(createSettingsScene, "deletion", ["Delete my data"], "/me/deletion-request"),
+	createSettingsScene("deletion-requested", DELETION_BUTTON_NAMES, {
+		getUser: createUserGetter("agent"),
+		readyText: "Deletion requested",
+	}),
+	createSettingsScene("deletion-last-admin", DELETION_BUTTON_NAMES, {
+		getUser: createUserGetter("admin"),
+		readyText: "only administrator",
+	}),
+	createSettingsScene("sign-out", ["Sign out"]),
+	createSettingsScene("pending-settings", [], {
 		getUser: getAgentWithReport,
-		async prepare(page) {
+		async before(page) {
 			await page.evaluate(() => window.fakeDevice.setPermission("location", "denied"));
 			await queueSheetOffline(page);
-			await openSettings(page);
 		},
-	},
-	{
-		name: "pending-sign-out",
-		getUser: getAgentWithReport,
+	}),
+	createSettingsScene("pending-sign-out", ["Sign out"], {
 		isMain: true,
-		async prepare(page) {
-			await queueSheetOffline(page);
-			await openSettings(page, "Sign out");
-		},
-	},
-	{
-		name: "pending-discard",
 		getUser: getAgentWithReport,
-		async prepare(page) {
-			await queueSheetOffline(page);
-			await openSettings(page, "Sign out", /^Discard/);
-		},
-	},
+		before: queueSheetOffline,
+	}),
+	createSettingsScene("pending-discard", ["Sign out", /^Discard/], {
+		getUser: getAgentWithReport,
+		before: queueSheetOffline,
+	}),
 ];
+
+export const scenes = [...signInScenes, ...settingsScenes];
