@@ -51,6 +51,21 @@ describe("invites", () => {
 		expect(await screen.findByText(/^Enter an email address/)).toBeOnTheScreen();
 	});
 
+	test("a slow invite does not close the screen that the admin went back to", async () => {
+		const device = await openAdminEntry(await createTestArea(), /Pending invite/);
+		const delay = device.delayRequests({ method: "POST", path: "/invites" });
+		await pressButton("Invite someone");
+		await fillField("Email", "crew@example.com");
+		await pressButton("Send invite");
+		await waitFor(() => expect(delay.getMatchCount()).toBe(1));
+		await pressButton("Back");
+		await pressButton("Discard");
+
+		delay.release();
+
+		expect(await screen.findByText("Sent")).toBeOnTheScreen();
+	});
+
 	test("resending mails a new link", async () => {
 		const area = await createTestArea();
 		const email = `crew-${area.id}@example.com`;

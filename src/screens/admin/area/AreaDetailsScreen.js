@@ -6,21 +6,23 @@ import { Screen } from "../../../components/layout/Screen";
 import { createAreaFormValues, createAreaRequest } from "../../../domain/areaDetails";
 import { useUpdateArea } from "../../../hooks/admin/useAreaWrites";
 import { useArea } from "../../../hooks/useArea";
+import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
 import { AREA_ERROR_MESSAGES } from "../../../messages/area";
 import { pickFields } from "../../../utils/objects";
 import { showSaveError } from "../showSaveError";
 import { AreaFields } from "./AreaFields";
 
-export function AreaDetailsScreen({ navigation }) {
+export function AreaDetailsScreen() {
 	const area = useArea();
 	const form = useForm({ defaultValues: createAreaFormValues(area) });
 	const { dirtyFields, isDirty, isSubmitting } = form.formState;
+	const { isSaved, markSaved } = useLeaveAfterSave();
 	const update = useUpdateArea(area, { successMessage: "Area saved" });
 
 	const submit = form.handleSubmit(async (values) => {
 		const changes = pickFields(createAreaRequest(values), Object.keys(dirtyFields));
 		const { isSuccess, error } = await update.run(changes);
-		if (isSuccess) navigation.goBack();
+		if (isSuccess) markSaved();
 		else showSaveError(form, error, AREA_ERROR_MESSAGES);
 	});
 
@@ -38,7 +40,7 @@ export function AreaDetailsScreen({ navigation }) {
 			}
 		>
 			<AreaFields form={form} />
-			<DiscardGuard isActive={isDirty && !isSubmitting} />
+			<DiscardGuard isActive={isDirty && !isSaved} />
 		</Screen>
 	);
 }

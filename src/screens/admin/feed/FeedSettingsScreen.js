@@ -8,21 +8,23 @@ import { Card } from "../../../components/layout/Card";
 import { Screen } from "../../../components/layout/Screen";
 import { createFeedFormValues, createFeedRequest } from "../../../domain/feed";
 import { useSaveFeed } from "../../../hooks/admin/useFeed";
+import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
 import { FEED_PROTOCOL_OPTIONS, getFeedFieldErrorMessages } from "../../../messages/feed";
 import { showSaveError } from "../showSaveError";
 import { FixMyStreetFields, PolledFeedFields } from "./ProtocolFields";
 
-export function FeedSettingsScreen({ navigation, route }) {
+export function FeedSettingsScreen({ route }) {
 	const { feed } = route.params;
 	const form = useForm({ defaultValues: createFeedFormValues(feed) });
 	const { isDirty, isSubmitting } = form.formState;
+	const { isSaved, markSaved } = useLeaveAfterSave();
 	const protocol = useWatch({ control: form.control, name: "protocol" });
 	const saveFeed = useSaveFeed();
 	const ProtocolFields = protocol === "fixmystreet" ? FixMyStreetFields : PolledFeedFields;
 
 	const submit = form.handleSubmit(async (values) => {
 		const { isSuccess, error } = await saveFeed.run(createFeedRequest(values));
-		if (isSuccess) navigation.goBack();
+		if (isSuccess) markSaved();
 		else showSaveError(form, error, getFeedFieldErrorMessages(feed, error));
 	});
 
@@ -43,7 +45,7 @@ export function FeedSettingsScreen({ navigation, route }) {
 				/>
 			</Card>
 			<ProtocolFields form={form} feed={feed} protocol={protocol} />
-			<DiscardGuard isActive={isDirty && !isSubmitting} />
+			<DiscardGuard isActive={isDirty && !isSaved} />
 		</Screen>
 	);
 }

@@ -24,7 +24,7 @@ export function InvitesScreen() {
 			title="Invites"
 			query={query}
 			errorTitle="Couldn't load the invites"
-			footer={<InviteButton />}
+			footer={query.data && <InviteButton />}
 		>
 			{renderInvites}
 		</QueryScreen>

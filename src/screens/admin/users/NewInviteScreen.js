@@ -9,13 +9,15 @@ import { Card } from "../../../components/layout/Card";
 import { Screen } from "../../../components/layout/Screen";
 import { useCreateInvite } from "../../../hooks/admin/useInvites";
 import { useUsers } from "../../../hooks/admin/useUsers";
+import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
 import { EMAIL_FORMAT_MESSAGE } from "../../../messages/account";
 import { ROLE_OPTIONS } from "../../../messages/options";
 import { showSaveError } from "../showSaveError";
 
-export function NewInviteScreen({ navigation, route }) {
+export function NewInviteScreen({ route }) {
 	const form = useForm({ defaultValues: { email: "", role: route.params?.role ?? "agent" } });
 	const { isDirty, isSubmitting } = form.formState;
+	const { isSaved, markSaved } = useLeaveAfterSave();
 	const { data: users = [] } = useUsers();
 	const createInvite = useCreateInvite();
 
@@ -26,7 +28,7 @@ export function NewInviteScreen({ navigation, route }) {
 
 	const submit = form.handleSubmit(async ({ email, role }) => {
 		const { isSuccess, error } = await createInvite.run({ email: email.trim(), role });
-		if (isSuccess) navigation.goBack();
+		if (isSuccess) markSaved();
 		else showSaveError(form, error, { value_error: EMAIL_FORMAT_MESSAGE });
 	});
 
@@ -56,7 +58,7 @@ export function NewInviteScreen({ navigation, route }) {
 					options={ROLE_OPTIONS}
 				/>
 			</Card>
-			<DiscardGuard isActive={isDirty && !isSubmitting} />
+			<DiscardGuard isActive={isDirty && !isSaved} />
 		</Screen>
 	);
 }

@@ -85,7 +85,7 @@ export function UsersScreen() {
 			title="Users"
 			query={query}
 			errorTitle="Couldn't load the users"
-			footer={<InviteButton />}
+			footer={query.data && <InviteButton />}
 		>
 			{(users) => <UserList users={users} />}
 		</QueryScreen>
