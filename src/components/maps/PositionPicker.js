@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext";
@@ -30,6 +30,16 @@ export function PositionPicker({ position, onChange, style }) {
 		if (region.latDelta <= MAX_PRECISE_LAT_DELTA && isInRegion({ lat, lng }, region)) return;
 		mapRef.current.animateToRegion(computeRegion([{ lat, lng }]));
 	}, [lat, lng]);
+
+	// Until the first sync brings the area, the map shows the whole world.
+	const [hadAreaOnOpen] = useState(area !== null);
+	const hasAreaArrived = area !== null && !hadAreaOnOpen;
+	const showArea = useEffectEvent(() => {
+		if (!position) mapRef.current.animateToRegion(computeAreaRegion(area));
+	});
+	useEffect(() => {
+		if (hasAreaArrived) showArea();
+	}, [hasAreaArrived]);
 
 	return (
 		<View style={[styles.frame, { borderColor: colors.outline }, style]}>
