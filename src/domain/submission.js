@@ -1,4 +1,10 @@
-import { listPhotos } from "./media";
+import { listInspectionMedia, listPhotos } from "./media";
+
+/** Whether any part of an inspection has been recorded. */
+export function hasEvidence(report) {
+	const { sheet, drawing, offences } = report;
+	return Boolean(sheet || drawing) || offences.length + listInspectionMedia(report).length > 0;
+}
 
 function listAbsentFields(isPresentByField) {
 	return Object.keys(isPresentByField).filter((field) => !isPresentByField[field]);

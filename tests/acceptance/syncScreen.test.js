@@ -72,6 +72,14 @@ test("a refused item shows why, and what was entered", async () => {
 	expect(await screen.findByText("Focus")).toBeOnTheScreen();
 });
 
+test("an edit that a closed report refused offers no Retry", async () => {
+	await openSyncWithRefusedSheet();
+
+	await screen.findByText(/Its status is now “closed”/);
+
+	expect(screen.queryByLabelText("Retry: Vehicle sheet")).toBeNull();
+});
+
 test("a refused item is discarded after a confirmation that names the vehicle", async () => {
 	await openSyncWithRefusedSheet();
 

@@ -1,11 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { isReportOpen } from "../../domain/statuses";
 import { useDiscardItem, useRetryItem } from "../../hooks/sync/useOutboxActions";
 import { describeDiscard, describeItem } from "../../messages/outbox";
 import { Row } from "../layout/Row";
 import { DiscardButton } from "./DiscardButton";
 import { findEditRoute } from "./editRoutes";
 import { ItemButton } from "./ItemButton";
+
+/** A report that has ended never reopens, so an edit that its status refused stays refused. */
+function canRetryItem({ state, operationId, lastError }, report) {
+	if (state !== "failed") return false;
+	const isEditOfEndedReport = !operationId && report && !isReportOpen(report);
+	return !(isEditOfEndedReport && lastError.code === "invalid_status");
+}
 
 /** What the user can do with an outbox item. `report` is null when it is not on the phone. */
 export function OutboxItemActions({ item, report }) {
@@ -32,7 +40,7 @@ export function OutboxItemActions({ item, report }) {
 					onPress={() => navigation.navigate(editRoute.name, editRoute.params)}
 				/>
 			)}
-			{item.state === "failed" && (
+			{canRetryItem(item, report) && (
 				<ItemButton
 					label="Retry"
 					subject={subject}

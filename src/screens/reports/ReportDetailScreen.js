@@ -7,7 +7,7 @@ import { SiteVisits } from "../../components/reports/SiteVisits";
 import { OutboxAlerts } from "../../components/sync/OutboxAlerts";
 import { useSession } from "../../context/SessionContext";
 import { arrangeActions, findQueuedStatusChange } from "../../domain/actions";
-import { listInspectionMedia } from "../../domain/media";
+import { hasEvidence } from "../../domain/submission";
 import { useAvailableActions } from "../../hooks/reports/useAvailableActions";
 import { useReportDownload } from "../../hooks/reports/useReportDownload";
 import { useReportOutboxItems } from "../../hooks/sync/useOutbox";
@@ -20,11 +20,6 @@ import { ReportMenu } from "./detail/ReportMenu";
 import { ResidentReport } from "./detail/ResidentReport";
 import { SummaryCard } from "./detail/SummaryCard";
 import { RelatedReports } from "./RelatedReports";
-
-function hasEvidence(report) {
-	const { sheet, drawing, offences } = report;
-	return Boolean(sheet || drawing) || offences.length + listInspectionMedia(report).length > 0;
-}
 
 function ReportDetail({ report }) {
 	const { user } = useSession();

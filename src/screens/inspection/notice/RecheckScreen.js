@@ -13,6 +13,7 @@ import { Screen } from "../../../components/layout/Screen";
 import { ReadOnlyCallout } from "../../../components/reports/ReadOnlyCallout";
 import { ReportGate } from "../../../components/reports/ReportGate";
 import { ReportSummary } from "../../../components/reports/ReportSummary";
+import { hasEvidence } from "../../../domain/submission";
 import { useAvailableActions } from "../../../hooks/reports/useAvailableActions";
 import { useEnqueue } from "../../../hooks/sync/useOutbox";
 import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
@@ -85,14 +86,16 @@ function RecheckForm({ report }) {
 					onChange={setPhoto}
 				/>
 			</Card>
-			<ListCard>
-				<ListRow
-					icon="albums-outline"
-					title="Compare with the inspection"
-					subtitle="Photos, details and damage"
-					onPress={() => navigation.navigate("Evidence", { reportId: report.id })}
-				/>
-			</ListCard>
+			{hasEvidence(report) && (
+				<ListCard>
+					<ListRow
+						icon="albums-outline"
+						title="Compare with the inspection"
+						subtitle="Photos, details and damage"
+						onPress={() => navigation.navigate("Evidence", { reportId: report.id })}
+					/>
+				</ListCard>
+			)}
 			{isConfirmingClose && (
 				<CloseAsMovedSheet
 					report={report}

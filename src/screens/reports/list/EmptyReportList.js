@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/feedback/EmptyState";
+import { SkeletonList } from "../../../components/feedback/SkeletonList";
 import { useSession } from "../../../context/SessionContext";
 import { FILTER_OPTIONS } from "../../../messages/reports";
 
@@ -12,10 +13,11 @@ const EMPTY_AREA_MESSAGES = {
 	admin: "Invite your team and connect the public feed to get started.",
 };
 
-/** Says why the list has no rows. */
-export function EmptyReportList({ criteria: { query, filter }, onClearCriteria }) {
+/** Says why the list has no rows. `archiveState` is the `state` of `useArchiveSearch`. */
+export function EmptyReportList({ criteria: { query, filter }, archiveState, onClearCriteria }) {
 	const navigation = useNavigation();
 	const { user } = useSession();
+	if (archiveState === "searching") return <SkeletonList rowCount={1} />;
 	if (!query.trim() && filter === "all") {
 		return (
 			<EmptyState
@@ -30,6 +32,7 @@ export function EmptyReportList({ criteria: { query, filter }, onClearCriteria }
 		);
 	}
 	const scope = filter === "all" ? "" : ` under ${FILTER_OPTIONS[filter].label}`;
+	const source = ["offline", "failed"].includes(archiveState) ? " on this phone" : "";
 	return (
 		<EmptyState
 			icon={query.trim() ? "search" : "filter"}
@@ -37,7 +40,7 @@ export function EmptyReportList({ criteria: { query, filter }, onClearCriteria }
 			title="No matching reports"
 			message={
 				query.trim()
-					? `Nothing${scope} has “${query.trim()}” in its plate, street, reference, VIN or notes.`
+					? `Nothing${scope}${source} has “${query.trim()}” in its plate, street, reference, VIN or notes.`
 					: `There is nothing${scope} at the moment.`
 			}
 		>

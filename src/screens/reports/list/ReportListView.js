@@ -82,11 +82,13 @@ export const ReportListView = memo(function ReportListView({
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.content}
 				ListEmptyComponent={
-					archive.state === "searching" ? null : (
-						<FirstSyncGate>
-							<EmptyReportList criteria={criteria} onClearCriteria={onClearCriteria} />
-						</FirstSyncGate>
-					)
+					<FirstSyncGate>
+						<EmptyReportList
+							criteria={criteria}
+							archiveState={archive.state}
+							onClearCriteria={onClearCriteria}
+						/>
+					</FirstSyncGate>
 				}
 				ListFooterComponent={<ArchiveFooter archive={archive} />}
 				{...listProps}
