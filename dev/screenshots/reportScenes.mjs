@@ -1,6 +1,8 @@
 // Steps and factories for the scenes of a report's screens.
 import { signIn } from "../../tests/support/preview.mjs";
 
+export const TOAST_DURATION_MS = 2000;
+
 /** Matches the whole `name`, unless it is a RegExp. */
 export const pressButton = (page, name) =>
 	page.getByRole("button", { name, exact: true }).last().click();
@@ -18,7 +20,12 @@ export function scrollToText(page, text) {
 }
 
 export function callDevice(page, method, ...args) {
-	return page.evaluate(([name, values]) => void window.fakeDevice[name](...values), [method, args]);
+	return page.evaluate(
+		async ([name, values]) => {
+			await window.fakeDevice[name](...values);
+		},
+		[method, args],
+	);
 }
 
 export const disconnect = (page) => callDevice(page, "setConnected", false);

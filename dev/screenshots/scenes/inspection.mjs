@@ -10,6 +10,7 @@ import {
 	pressButton,
 	scrollToText,
 	selectOption,
+	TOAST_DURATION_MS,
 	waitForLoading,
 	waitForText,
 } from "../reportScenes.mjs";
@@ -226,6 +227,7 @@ const testAreaScenes = [
 			await pressButton(page, /^Vehicle sheet/);
 			await pressButton(page, "Save sheet");
 			await pressButton(page, "Edit: Vehicle sheet");
+			await page.waitForTimeout(TOAST_DURATION_MS);
 		},
 	},
 	{
@@ -296,8 +298,12 @@ const testAreaScenes = [
 		},
 	},
 	{
-		name: "evidence-empty-offline",
-		createReport: createNoticedReport,
+		name: "evidence-incomplete-offline",
+		async createReport(area) {
+			const report = await createNoticedReport(area);
+			await area.uploadPhoto(report);
+			return report;
+		},
 		async prepare(page) {
 			await disconnect(page);
 			await pressButton(page, /^Recheck · /);

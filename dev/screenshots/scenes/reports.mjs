@@ -209,6 +209,7 @@ const mapScenes = [
 			await denyLocation(page);
 			await selectOption(page, "Map");
 			await pressButton(page, "Show my location");
+			await waitForText(page, "Open settings");
 		},
 	},
 ];

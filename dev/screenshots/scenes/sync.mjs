@@ -9,10 +9,10 @@ import {
 	fillField,
 	pressButton,
 	reconnect,
+	TOAST_DURATION_MS,
 	waitForText,
 } from "../reportScenes.mjs";
 
-const TOAST_DURATION_MS = 2000;
 const THEIR_STROKES = [
 	{
 		color: "#1A6BFF",
