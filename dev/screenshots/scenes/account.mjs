@@ -1,12 +1,6 @@
-import { goOffline, pressButton, stallRequests } from "../sceneSteps.mjs";
-import {
-	createQueryScenes,
-	createTabSceneFactory,
-	createUserGetter,
-	fillField,
-	stubResponses,
-	waitForText,
-} from "../tabScenes.mjs";
+import { delayRequests, disconnect, stubResponses } from "../deviceSteps.mjs";
+import { fillField, pressButton, waitForText } from "../pageSteps.mjs";
+import { createQueryScenes, createTabSceneFactory, createUserGetter } from "../sceneFactories.mjs";
 
 const UNKNOWN_CODE = "5f1c09be72d84a6390c3e8a41b7d26f0";
 const DELETION_BUTTON_NAMES = ["Delete my data", "Request deletion", "Delete my account"];
@@ -33,7 +27,7 @@ async function getAgentWithReport(preview) {
 async function queueSheetOffline(page) {
 	await pressButton(page, /Foundry Lane/);
 	await pressButton(page, /^Vehicle sheet/);
-	await goOffline(page);
+	await disconnect(page);
 	await fillField(page, "Make", "Opel");
 	await pressButton(page, "Save sheet");
 	await page.getByLabel("Make", { exact: true }).waitFor({ state: "detached" });
@@ -45,21 +39,25 @@ const signInScenes = [
 	{
 		name: "sign-in-offline",
 		async prepare(page) {
-			await goOffline(page);
+			await disconnect(page);
 			await pressButton(page, "Sign in");
 		},
 	},
 	{
 		name: "sign-in-sending",
 		async prepare(page) {
-			await stallRequests(page, { path: "/auth/login" });
+			await delayRequests(page, { path: "/auth/login" });
 			await submitSignInForm(page);
 		},
 	},
 	{
 		name: "sign-in-refused",
 		async prepare(page) {
-			await stubResponses(page, "/auth/login", { status: 401, body: { code: "unauthenticated" } });
+			await stubResponses(
+				page,
+				{ path: "/auth/login" },
+				{ status: 401, body: { code: "unauthenticated" } },
+			);
 			await submitSignInForm(page);
 			await waitForText(page, "incorrect");
 		},
@@ -69,7 +67,7 @@ const signInScenes = [
 		getUser: createUserGetter("unassigned"),
 		async prepare(page) {
 			for (const path of ["/me", "/auth/refresh"]) {
-				await stubResponses(page, path, { status: 401, body: { code: "account_deactivated" } });
+				await stubResponses(page, { path }, { status: 401, body: { code: "account_deactivated" } });
 			}
 			await waitForText(page, "Your account has been deactivated");
 		},
@@ -122,7 +120,7 @@ const signInScenes = [
 		role: "unassigned",
 		async prepare(page) {
 			await waitForText(page, "No area yet");
-			await goOffline(page);
+			await disconnect(page);
 			await pressButton(page, /Check again/);
 		},
 	},
@@ -137,7 +135,7 @@ const settingsScenes = [
 		readyText: "Name saved",
 	}),
 	createSettingsScene("change-password-offline", ["Change password"], {
-		before: goOffline,
+		before: disconnect,
 		async after(page) {
 			await fillField(page, "Current password", "three quiet lamp posts");
 			await fillField(page, "New password", "four quiet lamp posts");

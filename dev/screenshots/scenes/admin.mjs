@@ -1,12 +1,6 @@
-import { goOffline, pressButton, stallRequests } from "../sceneSteps.mjs";
-import {
-	createQueryScenes,
-	createTabSceneFactory,
-	createUserGetter,
-	fillField,
-	stubResponses,
-	waitForText,
-} from "../tabScenes.mjs";
+import { delayRequests, disconnect, stubResponses } from "../deviceSteps.mjs";
+import { fillField, pressButton, waitForText } from "../pageSteps.mjs";
+import { createQueryScenes, createTabSceneFactory, createUserGetter } from "../sceneFactories.mjs";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const OVERVIEW_PATHS = /^\/(users|invites|deletion-requests|area\/feed)$/;
@@ -43,8 +37,8 @@ const FAILING_FEED = {
 };
 
 async function stubFailures(page) {
-	await stubResponses(page, "/invites", { status: 200, body: INVITES });
-	await stubResponses(page, "/area/feed", { status: 200, body: FAILING_FEED });
+	await stubResponses(page, { path: "/invites" }, { status: 200, body: INVITES });
+	await stubResponses(page, { path: "/area/feed" }, { status: 200, body: FAILING_FEED });
 }
 
 async function getAdminWithoutTeam(preview) {
@@ -74,7 +68,7 @@ async function sendInvite(page) {
 
 async function goOfflineAfterText(page, text) {
 	await waitForText(page, text);
-	await goOffline(page);
+	await disconnect(page);
 }
 
 const overviewScenes = [
@@ -88,7 +82,7 @@ const overviewScenes = [
 		before: stubFailures,
 		readyText: "1 account to delete",
 	}),
-	createScene("overview-offline", [], { before: goOffline }),
+	createScene("overview-offline", [], { before: disconnect }),
 	...createQueryScenes(createScene, "overview", [], OVERVIEW_PATHS),
 ];
 
@@ -97,7 +91,7 @@ const userScenes = [
 	createScene("users-no-results", [/Active users/], {
 		after: (page) => page.getByPlaceholder("Name or email").fill("Moreau"),
 	}),
-	createScene("users-offline", [/Active users/], { before: goOffline, readyText: "Retry" }),
+	createScene("users-offline", [/Active users/], { before: disconnect, readyText: "Retry" }),
 	...createQueryScenes(createScene, "users", [/Active users/], "/users"),
 	createScene("user-last-admin", [/Active users/, /\(you\)/], {
 		isMain: true,
@@ -121,9 +115,9 @@ const inviteScenes = [
 	}),
 	...createQueryScenes(createScene, "invites", [/Pending invite/], "/invites"),
 	createScene("invite-invalid", ["New invite", "Send invite"]),
-	createScene("invite-offline", ["New invite"], { before: goOffline }),
+	createScene("invite-offline", ["New invite"], { before: disconnect }),
 	createScene("invite-saving", ["New invite"], {
-		before: (page) => stallRequests(page, { method: "POST", path: "/invites" }),
+		before: (page) => delayRequests(page, { method: "POST", path: "/invites" }),
 		after: sendInvite,
 	}),
 ];

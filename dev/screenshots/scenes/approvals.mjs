@@ -1,12 +1,6 @@
-import {
-	createAreaScene,
-	createFirstSyncScenes,
-	failRequests,
-	goOffline,
-	openTab,
-	pressButton,
-	stallRequests,
-} from "../sceneSteps.mjs";
+import { delayRequests, disconnect, failRequests } from "../deviceSteps.mjs";
+import { openTab, pressButton } from "../pageSteps.mjs";
+import { createAreaScene, createFirstSyncScenes } from "../sceneFactories.mjs";
 
 const DECISION_REQUEST = { method: "POST", path: "/decision$" };
 const HOLD = { reasonCode: "owner_objection", note: "The owner is in hospital until Friday" };
@@ -109,13 +103,13 @@ export const scenes = [
 		name: "offline",
 		async prepare(page) {
 			await pressButton(page, /^Approve$/);
-			await goOffline(page);
+			await disconnect(page);
 		},
 	}),
 	createReviewScene({
 		name: "saving",
 		async prepare(page) {
-			await stallRequests(page, DECISION_REQUEST);
+			await delayRequests(page, DECISION_REQUEST);
 			await approveOpenCase(page);
 		},
 	}),

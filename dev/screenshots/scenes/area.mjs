@@ -1,12 +1,6 @@
-import { goOffline, pressButton, stallRequests } from "../sceneSteps.mjs";
-import {
-	createQueryScenes,
-	createTabSceneFactory,
-	createUserGetter,
-	fillField,
-	setNextDocument,
-	waitForText,
-} from "../tabScenes.mjs";
+import { delayRequests, disconnect, setNextDocument } from "../deviceSteps.mjs";
+import { fillField, pressButton, waitForText } from "../pageSteps.mjs";
+import { createQueryScenes, createTabSceneFactory, createUserGetter } from "../sceneFactories.mjs";
 
 const ADDRESS_FILE_LINES = [
 	"address,latitude,longitude",
@@ -53,7 +47,7 @@ function createNewAreaScene(name, after) {
 
 const detailScenes = [
 	createScene("details", [/Area details/]),
-	createScene("details-offline", [/Area details/], { before: goOffline }),
+	createScene("details-offline", [/Area details/], { before: disconnect }),
 	createScene("timezones", TIMEZONE_BUTTON_NAMES, { isMain: true, readyText: "Albania" }),
 	createScene("timezones-no-results", TIMEZONE_BUTTON_NAMES, {
 		after: (page) => page.getByPlaceholder("Country or city").fill("Lyon"),
@@ -69,7 +63,7 @@ const addressScenes = [
 	}),
 	createScene("addresses-importing", [/^Addresses/], {
 		getUser: getNewAdmin,
-		before: (page) => stallRequests(page, { path: "/area/addresses" }),
+		before: (page) => delayRequests(page, { path: "/area/addresses" }),
 		after: importAddresses,
 	}),
 	createScene("addresses-error", [/^Addresses/], {
@@ -77,7 +71,7 @@ const addressScenes = [
 		after: (page) => importAddresses(page, [...ADDRESS_FILE_LINES, '"11 Tanners Row,52.48,-1.9']),
 		readyText: /^Line 7/,
 	}),
-	createScene("addresses-offline", [/^Addresses/], { before: goOffline }),
+	createScene("addresses-offline", [/^Addresses/], { before: disconnect }),
 ];
 
 const boundaryScenes = [
@@ -103,13 +97,13 @@ const boundaryScenes = [
 		},
 		readyText: /move the map by hand/,
 	}),
-	createScene("boundary-offline", [/^Boundary/, "Point 3"], { after: goOffline }),
+	createScene("boundary-offline", [/^Boundary/, "Point 3"], { after: disconnect }),
 	...createQueryScenes(createScene, "boundary", [/^Boundary/], /^\/area$/),
 ];
 
 const newAreaScenes = [
 	createNewAreaScene("new"),
-	createNewAreaScene("new-offline", goOffline),
+	createNewAreaScene("new-offline", disconnect),
 	createNewAreaScene("new-boundary", async (page) => {
 		await pressButton(page, "Next: the boundary");
 		await waitForText(page, /Tap each corner/);

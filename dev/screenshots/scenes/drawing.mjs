@@ -1,12 +1,7 @@
 import { drawWithMouse } from "../../../tests/support/mouseDrawing.mjs";
-import {
-	callDevice,
-	createReportScene,
-	disconnect,
-	pressButton,
-	selectOption,
-	waitForText,
-} from "../reportScenes.mjs";
+import { callDevice, disconnect } from "../deviceSteps.mjs";
+import { pressExactButton, selectOption, waitForText } from "../pageSteps.mjs";
+import { createReportScene } from "../sceneFactories.mjs";
 
 const DENT_POINTS = Array.from({ length: 13 }, (_, index) => [
 	0.63 + 0.06 * Math.cos(index / 2),
@@ -38,7 +33,7 @@ function createDrawingScene({ vehicleType = "car", prepare, ...scene }) {
 		createReport: (area) =>
 			area.createReport({ status: "inspected", sheet: { type: vehicleType } }),
 		async prepare(page, fixtures) {
-			await pressButton(page, /^Damage drawing/);
+			await pressExactButton(page, /^Damage drawing/);
 			await page.getByRole("img", { name: / outline: / }).waitFor();
 			await prepare?.(page, fixtures);
 		},
@@ -51,13 +46,13 @@ export const scenes = [
 		name: `empty-${vehicleType}`,
 		vehicleType,
 	})),
-	{ name: "outline-choice", prepare: (page) => pressButton(page, /change outline/) },
+	{ name: "outline-choice", prepare: (page) => pressExactButton(page, /change outline/) },
 	{ name: "offline", isMain: true, prepare: disconnect },
 	{
 		name: "saved",
 		async prepare(page) {
 			await drawDamage(page);
-			await pressButton(page, "Save drawing");
+			await pressExactButton(page, "Save drawing");
 			await waitForText(page, "Drawing saved");
 		},
 	},

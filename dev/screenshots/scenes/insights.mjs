@@ -1,11 +1,6 @@
-import {
-	createAreaScene,
-	failRequests,
-	goOffline,
-	openTab,
-	pressButton,
-	stallRequests,
-} from "../sceneSteps.mjs";
+import { delayRequests, disconnect, failRequests } from "../deviceSteps.mjs";
+import { openTab, pressButton } from "../pageSteps.mjs";
+import { createAreaScene } from "../sceneFactories.mjs";
 
 const INSIGHTS_REQUEST = { path: "^/insights$" };
 const ARCHIVE_REQUEST = { path: "archive" };
@@ -42,7 +37,7 @@ export const scenes = [
 		{ isMain: true },
 	),
 	createDemoScene("loading", async (page) => {
-		await stallRequests(page, INSIGHTS_REQUEST);
+		await delayRequests(page, INSIGHTS_REQUEST);
 		await openTab(page, "Insights");
 	}),
 	createDemoScene("load-error", async (page) => {
@@ -60,14 +55,14 @@ export const scenes = [
 	}),
 	createDemoScene("offline", async (page) => {
 		await openInsights(page);
-		await goOffline(page);
+		await disconnect(page);
 	}),
 	createDemoScene("report-list", async (page) => {
 		await openReportList(page);
 		await page.getByRole("heading", { name: /^\d+ reports$/ }).waitFor();
 	}),
 	createDemoScene("report-list-loading", async (page) => {
-		await stallRequests(page, ARCHIVE_REQUEST);
+		await delayRequests(page, ARCHIVE_REQUEST);
 		await openReportList(page);
 	}),
 	createDemoScene("report-list-error", async (page) => {
@@ -77,7 +72,7 @@ export const scenes = [
 	}),
 	createDemoScene("export", openExport, { isMain: true }),
 	createDemoScene("export-saving", async (page) => {
-		await stallRequests(page, EXPORT_REQUEST);
+		await delayRequests(page, EXPORT_REQUEST);
 		await openExport(page);
 		await pressButton(page, "Share spreadsheet");
 	}),
@@ -89,6 +84,6 @@ export const scenes = [
 	}),
 	createDemoScene("export-offline", async (page) => {
 		await openExport(page);
-		await goOffline(page);
+		await disconnect(page);
 	}),
 ];

@@ -1,19 +1,20 @@
 import {
 	callDevice,
-	closeAsSecondAgent,
-	createReportScene,
 	delayRequests,
 	denyLocation,
 	disconnect,
 	failRequests,
+} from "../deviceSteps.mjs";
+import {
 	fillField,
-	pressButton,
+	pressExactButton,
 	scrollToText,
 	selectOption,
 	TOAST_DURATION_MS,
 	waitForLoading,
 	waitForText,
-} from "../reportScenes.mjs";
+} from "../pageSteps.mjs";
+import { closeAsSecondAgent, createReportScene } from "../sceneFactories.mjs";
 
 const DOWNLOAD_REQUEST = { method: "GET", path: /^\/media/ };
 const INSPECTED_ADDRESS = "14 Foundry Lane";
@@ -27,23 +28,23 @@ async function openReport(page, address) {
 
 async function openSheet(page, address = INSPECTED_ADDRESS) {
 	await openReport(page, address);
-	await pressButton(page, /^Vehicle sheet/);
+	await pressExactButton(page, /^Vehicle sheet/);
 }
 
 async function openCamera(page) {
 	await openSheet(page);
 	await disconnect(page);
-	await pressButton(page, "Camera");
+	await pressExactButton(page, "Camera");
 }
 
 async function openNewOffence(page) {
 	await openReport(page, NEW_ADDRESS);
-	await pressButton(page, /^Offence/);
+	await pressExactButton(page, /^Offence/);
 }
 
 async function openViewer(page) {
 	await openSheet(page);
-	await pressButton(page, "Photo 2");
+	await pressExactButton(page, "Photo 2");
 }
 
 const demoScenes = [
@@ -55,7 +56,7 @@ const demoScenes = [
 			await openSheet(page);
 			await page.getByRole("checkbox", { name: "Low clearance" }).click();
 			await page.getByLabel("VIN (optional)").fill("WF0?");
-			await pressButton(page, "Save sheet");
+			await pressExactButton(page, "Save sheet");
 		},
 	},
 	{
@@ -63,7 +64,7 @@ const demoScenes = [
 		isMain: true,
 		async prepare(page) {
 			await openReport(page, NEW_ADDRESS);
-			await pressButton(page, "Submit for approval");
+			await pressExactButton(page, "Submit for approval");
 		},
 	},
 	{
@@ -73,8 +74,8 @@ const demoScenes = [
 			await disconnect(page);
 			const selection = [{}, { kind: "video" }, { kind: "video", durationSeconds: 45 }];
 			await callDevice(page, "setNextGalleryResult", selection);
-			await pressButton(page, "Gallery");
-			await pressButton(page, "Ford");
+			await pressExactButton(page, "Gallery");
+			await pressExactButton(page, "Ford");
 		},
 	},
 	{
@@ -83,7 +84,7 @@ const demoScenes = [
 			await openSheet(page);
 			await callDevice(page, "setStorageFailure", true);
 			await fillField(page, "Model", "Focus");
-			await pressButton(page, "Save sheet");
+			await pressExactButton(page, "Save sheet");
 		},
 	},
 	{
@@ -91,8 +92,8 @@ const demoScenes = [
 		isMain: true,
 		async prepare(page) {
 			await openCamera(page);
-			await pressButton(page, "Take photo");
-			await pressButton(page, "Turn torch on");
+			await pressExactButton(page, "Take photo");
+			await pressExactButton(page, "Turn torch on");
 		},
 	},
 	{
@@ -108,7 +109,7 @@ const demoScenes = [
 		async prepare(page) {
 			await openCamera(page);
 			await selectOption(page, "Video");
-			await pressButton(page, "Start recording");
+			await pressExactButton(page, "Start recording");
 		},
 	},
 	{
@@ -123,7 +124,7 @@ const demoScenes = [
 		name: "viewer-delete",
 		async prepare(page) {
 			await openViewer(page);
-			await pressButton(page, "Delete photo");
+			await pressExactButton(page, "Delete photo");
 		},
 	},
 	{
@@ -147,15 +148,15 @@ const demoScenes = [
 		isMain: true,
 		async prepare(page) {
 			await openReport(page, NEW_ADDRESS);
-			await pressButton(page, /^Notice · /);
+			await pressExactButton(page, /^Notice · /);
 		},
 	},
 	{
 		name: "notice-photo",
 		async prepare(page) {
 			await openReport(page, NOTICED_ADDRESS);
-			await pressButton(page, /^Notice · /);
-			await pressButton(page, "Gallery");
+			await pressExactButton(page, /^Notice · /);
+			await pressExactButton(page, "Gallery");
 		},
 	},
 	{
@@ -163,7 +164,7 @@ const demoScenes = [
 		isMain: true,
 		async prepare(page) {
 			await openReport(page, NOTICED_ADDRESS);
-			await pressButton(page, /^Recheck · /);
+			await pressExactButton(page, /^Recheck · /);
 		},
 	},
 	{
@@ -171,15 +172,15 @@ const demoScenes = [
 		isMain: true,
 		async prepare(page) {
 			await openReport(page, "31 Albion Street");
-			await pressButton(page, /^Recheck · /);
-			await pressButton(page, /^Compare with the inspection/);
+			await pressExactButton(page, /^Recheck · /);
+			await pressExactButton(page, /^Compare with the inspection/);
 		},
 	},
 ].map((scene) => ({ role: "agent", ...scene }));
 
 async function openFirstPhoto(page) {
-	await pressButton(page, /^Vehicle sheet/);
-	await pressButton(page, "Photo 1");
+	await pressExactButton(page, /^Vehicle sheet/);
+	await pressExactButton(page, "Photo 1");
 }
 
 async function createNoticedReport(area) {
@@ -197,23 +198,23 @@ const testAreaScenes = [
 	{
 		name: "sheet-complete",
 		createReport: createReportWithoutOffence,
-		prepare: (page) => pressButton(page, /^Vehicle sheet/),
+		prepare: (page) => pressExactButton(page, /^Vehicle sheet/),
 	},
 	{
 		name: "sheet-saved",
 		createReport: createReportWithoutOffence,
 		async prepare(page) {
-			await pressButton(page, /^Vehicle sheet/);
-			await pressButton(page, "Save and add offence");
+			await pressExactButton(page, /^Vehicle sheet/);
+			await pressExactButton(page, "Save and add offence");
 			await waitForText(page, "New offence");
 		},
 	},
 	{
 		name: "sheet-discard-draft",
 		async prepare(page) {
-			await pressButton(page, /^Vehicle sheet/);
+			await pressExactButton(page, /^Vehicle sheet/);
 			await fillField(page, "Model", "Focus");
-			await pressButton(page, "Discard draft");
+			await pressExactButton(page, "Discard draft");
 		},
 	},
 	{
@@ -224,16 +225,16 @@ const testAreaScenes = [
 				fieldErrors: [{ field: "plate", code: "invalid_plate" }],
 			};
 			await callDevice(page, "stubResponses", { path: /sheet$/ }, { status: 422, body });
-			await pressButton(page, /^Vehicle sheet/);
-			await pressButton(page, "Save sheet");
-			await pressButton(page, "Edit: Vehicle sheet");
+			await pressExactButton(page, /^Vehicle sheet/);
+			await pressExactButton(page, "Save sheet");
+			await pressExactButton(page, "Edit: Vehicle sheet");
 			await page.waitForTimeout(TOAST_DURATION_MS);
 		},
 	},
 	{
 		name: "sheet-read-only",
 		async prepare(page, { area, report }) {
-			await pressButton(page, /^Vehicle sheet/);
+			await pressExactButton(page, /^Vehicle sheet/);
 			await fillField(page, "Model", "Focus");
 			await area.secondAgent.post(`/reports/${report.id}/submit`, {});
 			await waitForText(page, "now marked as submitted");
@@ -243,7 +244,7 @@ const testAreaScenes = [
 		name: "offence",
 		isMain: true,
 		async prepare(page) {
-			await pressButton(page, "Add another offence");
+			await pressExactButton(page, "Add another offence");
 			await fillField(page, "Motive", "Two flat tyres and a broken rear window.");
 			await page.getByRole("checkbox", { name: "On pavement" }).click();
 		},
@@ -253,14 +254,14 @@ const testAreaScenes = [
 		createReport: createReportWithoutOffence,
 		async prepare(page) {
 			await disconnect(page);
-			await pressButton(page, "Submit for approval");
+			await pressExactButton(page, "Submit for approval");
 		},
 	},
 	{
 		name: "offence-no-gps-signal",
 		configureDevice: (page) => callDevice(page, "setPosition", null),
 		async prepare(page) {
-			await pressButton(page, "Add another offence");
+			await pressExactButton(page, "Add another offence");
 			await scrollToText(page, "No GPS signal yet");
 		},
 	},
@@ -268,14 +269,14 @@ const testAreaScenes = [
 		name: "notice-without-photo",
 		async prepare(page) {
 			await disconnect(page);
-			await pressButton(page, /^Notice · /);
-			await pressButton(page, "Save notice");
+			await pressExactButton(page, /^Notice · /);
+			await pressExactButton(page, "Save notice");
 		},
 	},
 	{
 		name: "notice-read-only",
 		async prepare(page, fixtures) {
-			await pressButton(page, /^Notice · /);
+			await pressExactButton(page, /^Notice · /);
 			await closeAsSecondAgent(fixtures);
 			await waitForText(page, "now marked as closed");
 		},
@@ -284,15 +285,15 @@ const testAreaScenes = [
 		name: "recheck-moved",
 		createReport: createNoticedReport,
 		async prepare(page) {
-			await pressButton(page, /^Recheck · /);
-			await pressButton(page, "It has moved");
+			await pressExactButton(page, /^Recheck · /);
+			await pressExactButton(page, "It has moved");
 		},
 	},
 	{
 		name: "recheck-read-only",
 		createReport: createNoticedReport,
 		async prepare(page, fixtures) {
-			await pressButton(page, /^Recheck · /);
+			await pressExactButton(page, /^Recheck · /);
 			await closeAsSecondAgent(fixtures);
 			await waitForText(page, "now marked as closed");
 		},
@@ -306,8 +307,8 @@ const testAreaScenes = [
 		},
 		async prepare(page) {
 			await disconnect(page);
-			await pressButton(page, /^Recheck · /);
-			await pressButton(page, /^Compare with the inspection/);
+			await pressExactButton(page, /^Recheck · /);
+			await pressExactButton(page, /^Compare with the inspection/);
 		},
 	},
 	{

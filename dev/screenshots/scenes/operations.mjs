@@ -1,12 +1,6 @@
-import {
-	createAreaScene,
-	createFirstSyncScenes,
-	failRequests,
-	goOffline,
-	openTab,
-	pressButton,
-	stallRequests,
-} from "../sceneSteps.mjs";
+import { delayRequests, disconnect, failRequests } from "../deviceSteps.mjs";
+import { openTab, pressButton } from "../pageSteps.mjs";
+import { createAreaScene, createFirstSyncScenes } from "../sceneFactories.mjs";
 
 const UPDATE_REQUEST = { method: "PATCH", path: "^/operations/" };
 const HOLD = { reasonCode: "reported_stolen", note: "The police will recover it" };
@@ -111,10 +105,10 @@ const planningScenes = [
 	),
 	createCrewScene("form-offline", async (page) => {
 		await pressButton(page, "Edit operation");
-		await goOffline(page);
+		await disconnect(page);
 	}),
 	createCrewScene("form-saving", async (page) => {
-		await stallRequests(page, UPDATE_REQUEST);
+		await delayRequests(page, UPDATE_REQUEST);
 		await pressButton(page, "Edit operation");
 		await pressButton(page, "Save operation");
 	}),
@@ -193,11 +187,11 @@ const crewScenes = [
 		await pressButton(page, /^Leave /);
 	}),
 	createCrewScene("offline-outcome", async (page) => {
-		await goOffline(page);
+		await disconnect(page);
 		await recordOutcome(page, /^Not found$/);
 	}),
 	createCrewScene("offline-summary", async (page) => {
-		await goOffline(page);
+		await disconnect(page);
 		await recordOutcome(page, /^Collected$/);
 		await recordOutcome(page, /^Not found$/);
 	}),

@@ -1,17 +1,14 @@
+import { delayRequests, disconnect, failRequests } from "../deviceSteps.mjs";
 import {
-	closeAsSecondAgent,
-	createReportScene,
-	delayRequests,
-	disconnect,
-	failRequests,
 	fillField,
-	pressButton,
+	pressExactButton,
 	scrollToText,
 	selectMenuAction,
 	selectOption,
 	waitForLoading,
 	waitForText,
-} from "../reportScenes.mjs";
+} from "../pageSteps.mjs";
+import { closeAsSecondAgent, createReportScene } from "../sceneFactories.mjs";
 
 const HISTORY_REQUEST = { path: /history$/ };
 
@@ -53,7 +50,7 @@ async function createRejectedReport(area) {
 async function sendHold(page) {
 	await selectMenuAction(page, "Put on hold");
 	await selectOption(page, "Reported stolen");
-	await pressButton(page, "Hold this vehicle");
+	await pressExactButton(page, "Hold this vehicle");
 }
 
 const demoScenes = [
@@ -71,7 +68,7 @@ const demoScenes = [
 		name: "menu",
 		async prepare(page) {
 			await openFirstReport(page, "Submitted");
-			await pressButton(page, "More actions");
+			await pressExactButton(page, "More actions");
 		},
 	},
 	{
@@ -79,7 +76,7 @@ const demoScenes = [
 		isMain: true,
 		async prepare(page) {
 			await openFirstReport(page, "Inspected");
-			await pressButton(page, "Close report");
+			await pressExactButton(page, "Close report");
 			await selectOption(page, "Vehicle not there");
 		},
 	},
@@ -105,29 +102,29 @@ const detailScenes = [
 		createReport: createDuplicateReport,
 		async prepare(page) {
 			await scrollToText(page, "Inspection");
-			await pressButton(page, /^Close as a duplicate/);
+			await pressExactButton(page, /^Close as a duplicate/);
 		},
 	},
 	{
 		name: "unsaved-changes",
 		async prepare(page) {
-			await pressButton(page, /^Vehicle sheet/);
+			await pressExactButton(page, /^Vehicle sheet/);
 			await fillField(page, "Model", "Focus");
-			await pressButton(page, "Back");
-			await pressButton(page, "Submit for approval");
+			await pressExactButton(page, "Back");
+			await pressExactButton(page, "Submit for approval");
 		},
 	},
 	{
 		name: "waiting-to-send",
 		async prepare(page) {
 			await disconnect(page);
-			await pressButton(page, "Submit for approval");
+			await pressExactButton(page, "Submit for approval");
 		},
 	},
 	{
 		name: "submitted",
 		async prepare(page) {
-			await pressButton(page, "Submit for approval");
+			await pressExactButton(page, "Submit for approval");
 			await waitForText(page, "Waiting for an approver's decision");
 		},
 	},
@@ -158,14 +155,14 @@ const actionScenes = [
 	{
 		name: "close-without-reason",
 		async prepare(page) {
-			await pressButton(page, "Close report");
-			await pressButton(page, "Close this report");
+			await pressExactButton(page, "Close report");
+			await pressExactButton(page, "Close this report");
 		},
 	},
 	{
 		name: "close-changed",
 		async prepare(page, fixtures) {
-			await pressButton(page, "Close report");
+			await pressExactButton(page, "Close report");
 			await closeAsSecondAgent(fixtures);
 			await waitForText(page, "no longer possible");
 		},
@@ -191,7 +188,7 @@ const actionScenes = [
 		name: "release-hold",
 		role: "approver",
 		createReport: createHeldReport,
-		prepare: (page) => pressButton(page, "Release hold"),
+		prepare: (page) => pressExactButton(page, "Release hold"),
 	},
 	{
 		name: "withdraw-approval",
@@ -230,7 +227,7 @@ const historyScenes = [
 	{
 		name: "history-outdated",
 		async prepare(page, fixtures) {
-			await pressButton(page, "Full history");
+			await pressExactButton(page, "Full history");
 			await failRequests(page, HISTORY_REQUEST);
 			await closeAsSecondAgent(fixtures);
 			await waitForText(page, "The latest events couldn't be loaded");
@@ -239,7 +236,7 @@ const historyScenes = [
 	{
 		name: "history-offline",
 		async prepare(page) {
-			await pressButton(page, "Full history");
+			await pressExactButton(page, "Full history");
 			await disconnect(page);
 		},
 	},

@@ -5,13 +5,15 @@ import {
 	denyLocation,
 	disconnect,
 	failRequests,
+} from "../deviceSteps.mjs";
+import {
 	fillField,
-	pressButton,
+	pressExactButton,
 	scrollToText,
 	selectOption,
 	waitForLoading,
 	waitForText,
-} from "../reportScenes.mjs";
+} from "../pageSteps.mjs";
 
 const ARCHIVE_REQUEST = { path: "/archive" };
 const REPORT_REQUEST = { method: "GET", path: /^\/reports\/[\da-f-]{36}$/ };
@@ -31,11 +33,11 @@ async function searchCollected(page) {
 async function openArchivedReport(page) {
 	await searchCollected(page);
 	await waitForText(page, "From the archive");
-	await pressButton(page, /Foundry Lane/);
+	await pressExactButton(page, /Foundry Lane/);
 }
 
 async function openNewReport(page) {
-	await pressButton(page, "New report");
+	await pressExactButton(page, "New report");
 	await page.getByLabel("Vehicle position").waitFor();
 }
 
@@ -74,14 +76,14 @@ const listScenes = [
 		async prepare(page) {
 			await waitForList(page);
 			await disconnect(page);
-			await pressButton(page, /14 Foundry Lane/);
-			await pressButton(page, "Submit for approval");
-			await pressButton(page, "Back");
-			await pressButton(page, /bus depot/);
-			await pressButton(page, /^Vehicle sheet/);
-			await pressButton(page, "Ford");
-			await pressButton(page, "Back");
-			await pressButton(page, "Back");
+			await pressExactButton(page, /14 Foundry Lane/);
+			await pressExactButton(page, "Submit for approval");
+			await pressExactButton(page, "Back");
+			await pressExactButton(page, /bus depot/);
+			await pressExactButton(page, /^Vehicle sheet/);
+			await pressExactButton(page, "Ford");
+			await pressExactButton(page, "Back");
+			await pressExactButton(page, "Back");
 		},
 	},
 	{
@@ -118,7 +120,7 @@ const listScenes = [
 		role: "agent",
 		async prepare(page) {
 			await denyLocation(page);
-			await pressButton(page, /^Sort/);
+			await pressExactButton(page, /^Sort/);
 			await selectOption(page, "Nearest first");
 		},
 	},
@@ -182,7 +184,7 @@ const mapScenes = [
 		async prepare(page) {
 			await selectOption(page, /^Inspected [1-9]/);
 			await selectOption(page, "Map");
-			await pressButton(page, /, Inspected$/);
+			await pressExactButton(page, /, Inspected$/);
 		},
 	},
 	{
@@ -190,7 +192,7 @@ const mapScenes = [
 		getUser: createAgentGetter(createReportsAtOneSpot),
 		async prepare(page) {
 			await selectOption(page, "Map");
-			await pressButton(page, "2 reports");
+			await pressExactButton(page, "2 reports");
 		},
 	},
 	{
@@ -208,7 +210,7 @@ const mapScenes = [
 		async prepare(page) {
 			await denyLocation(page);
 			await selectOption(page, "Map");
-			await pressButton(page, "Show my location");
+			await pressExactButton(page, "Show my location");
 			await waitForText(page, "Open settings");
 		},
 	},
@@ -225,7 +227,7 @@ const newReportScenes = [
 		name: "new-report-location-denied",
 		async prepare(page) {
 			await denyLocation(page);
-			await pressButton(page, "New report");
+			await pressExactButton(page, "New report");
 			await waitForText(page, "Location is off");
 		},
 	},
@@ -241,14 +243,14 @@ const newReportScenes = [
 		async prepare(page) {
 			await openNewReport(page);
 			await delayRequests(page, { method: "POST", path: "/reports" });
-			await pressButton(page, "Create report");
+			await pressExactButton(page, "Create report");
 		},
 	},
 	{
 		name: "new-report-created",
 		async prepare(page) {
 			await openNewReport(page);
-			await pressButton(page, "Create report");
+			await pressExactButton(page, "Create report");
 			await waitForText(page, "Report created");
 		},
 	},
@@ -257,7 +259,7 @@ const newReportScenes = [
 		async prepare(page) {
 			await callDevice(page, "setPosition", { lat: 51, lng: 0 });
 			await openNewReport(page);
-			await pressButton(page, "Create report");
+			await pressExactButton(page, "Create report");
 			await waitForText(page, "Outside your intervention area");
 		},
 	},

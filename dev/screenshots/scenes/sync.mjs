@@ -1,17 +1,8 @@
 import { drawWithMouse } from "../../../tests/support/mouseDrawing.mjs";
 import { saveDrawingAs } from "../../../tests/support/savedDrawing.js";
-import {
-	closeAsSecondAgent,
-	createReportScene,
-	delayRequests,
-	disconnect,
-	failRequests,
-	fillField,
-	pressButton,
-	reconnect,
-	TOAST_DURATION_MS,
-	waitForText,
-} from "../reportScenes.mjs";
+import { delayRequests, disconnect, failRequests, reconnect } from "../deviceSteps.mjs";
+import { fillField, pressExactButton, TOAST_DURATION_MS, waitForText } from "../pageSteps.mjs";
+import { closeAsSecondAgent, createReportScene } from "../sceneFactories.mjs";
 
 const THEIR_STROKES = [
 	{
@@ -26,29 +17,29 @@ const THEIR_STROKES = [
 ];
 
 async function editSheet(page, { addsPhoto } = {}) {
-	await pressButton(page, /^Vehicle sheet/);
+	await pressExactButton(page, /^Vehicle sheet/);
 	await fillField(page, "Model", "Focus");
 	await fillField(page, "Notes (optional)", "Rear window broken, seats soaked by rain.");
-	if (addsPhoto) await pressButton(page, "Gallery");
-	await pressButton(page, "Save sheet");
+	if (addsPhoto) await pressExactButton(page, "Gallery");
+	await pressExactButton(page, "Save sheet");
 }
 
 async function saveDrawing(page) {
-	await pressButton(page, /^Damage drawing/);
+	await pressExactButton(page, /^Damage drawing/);
 	await drawWithMouse(page, [
 		[0.53, 0.32],
 		[0.59, 0.36],
 		[0.55, 0.39],
 		[0.63, 0.38],
 	]);
-	await pressButton(page, "Save drawing");
+	await pressExactButton(page, "Save drawing");
 	await page.getByText("1 mark", { exact: true }).waitFor();
 }
 
 async function openSync(page) {
-	await pressButton(page, "Back");
+	await pressExactButton(page, "Back");
 	await page.getByRole("tab", { name: "Settings" }).click();
-	await pressButton(page, /^Sync/);
+	await pressExactButton(page, /^Sync/);
 }
 
 async function queueVisit(page) {
@@ -68,7 +59,7 @@ async function causeSheetRefusal(page, fixtures) {
 async function causeSheetConflict(page, { area, report }, { queuesSubmit } = {}) {
 	await disconnect(page);
 	await editSheet(page);
-	if (queuesSubmit) await pressButton(page, "Submit for approval");
+	if (queuesSubmit) await pressExactButton(page, "Submit for approval");
 	const theirSheet = { ...report.sheet, condition: "wreck", valueBand: "none" };
 	const { reportId, photoIds, updatedAt, updatedBy, ...fields } = theirSheet;
 	await area.secondAgent.put(`/reports/${reportId}/sheet`, fields);
@@ -100,7 +91,7 @@ export const scenes = [
 		async prepare(page) {
 			await openSync(page);
 			await delayRequests(page, { path: "/reports" });
-			await pressButton(page, "Sync now");
+			await pressExactButton(page, "Sync now");
 		},
 	},
 	{
@@ -108,7 +99,7 @@ export const scenes = [
 		async prepare(page) {
 			await openSync(page);
 			await failRequests(page, { path: "/reports" });
-			await pressButton(page, "Sync now");
+			await pressExactButton(page, "Sync now");
 			await waitForText(page, "The last sync failed");
 		},
 	},
@@ -117,9 +108,9 @@ export const scenes = [
 		isMain: true,
 		async prepare(page) {
 			await queueVisit(page);
-			await pressButton(page, /^Offence/);
+			await pressExactButton(page, /^Offence/);
 			await fillField(page, "Motive", "Moss on the windscreen");
-			await pressButton(page, "Back");
+			await pressExactButton(page, "Back");
 			await openSync(page);
 		},
 	},
@@ -130,7 +121,7 @@ export const scenes = [
 			await openSync(page);
 			await delayRequests(page, { method: "POST", path: "/media" });
 			await reconnect(page);
-			await pressButton(page, /^Photo, Uploading/);
+			await pressExactButton(page, /^Photo, Uploading/);
 		},
 	},
 	{
@@ -140,7 +131,7 @@ export const scenes = [
 			await openSync(page);
 			await failRequests(page, { path: /sheet$/ });
 			await reconnect(page);
-			await pressButton(page, /^Damage drawing, /);
+			await pressExactButton(page, /^Damage drawing, /);
 		},
 	},
 	{ name: "refused-alert", prepare: causeSheetRefusal },
@@ -150,14 +141,14 @@ export const scenes = [
 		async prepare(page, fixtures) {
 			await causeSheetRefusal(page, fixtures);
 			await openSync(page);
-			await pressButton(page, "Vehicle sheet, Not accepted");
+			await pressExactButton(page, "Vehicle sheet, Not accepted");
 		},
 	},
 	{
 		name: "discard",
 		async prepare(page, fixtures) {
 			await causeSheetRefusal(page, fixtures);
-			await pressButton(page, "Discard: Vehicle sheet");
+			await pressExactButton(page, "Discard: Vehicle sheet");
 		},
 	},
 	{ name: "sheet-conflict", isMain: true, prepare: causeSheetConflict },
@@ -165,7 +156,7 @@ export const scenes = [
 		name: "conflict-alert",
 		async prepare(page, fixtures) {
 			await causeSheetConflict(page, fixtures, { queuesSubmit: true });
-			await pressButton(page, "Back");
+			await pressExactButton(page, "Back");
 		},
 	},
 	{
