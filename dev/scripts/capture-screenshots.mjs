@@ -10,10 +10,12 @@ import { writeContactSheets } from "../screenshots/contactSheet.mjs";
 const SCENES_URL = new URL("../screenshots/scenes/", import.meta.url);
 const OUTPUT_DIRECTORY = fileURLToPath(new URL("../../screenshots/", import.meta.url));
 const RENDER_DELAY_MS = 600;
+const CONCURRENT_FEATURE_COUNT = 3;
 const VARIANTS = [
 	{ name: "light", colorScheme: "light", width: 390, height: 844 },
 	{ name: "dark", colorScheme: "dark", width: 390, height: 844 },
 	{ name: "320", colorScheme: "light", width: 320, height: 640, isForMainScenes: true },
+	{ name: "430", colorScheme: "dark", width: 430, height: 932, isForMainScenes: true },
 	{ name: "large-text", colorScheme: "light", width: 390, height: 844, isForMainScenes: true },
 ];
 
@@ -82,13 +84,19 @@ async function captureFeature(preview, selector) {
 	await writeContactSheets(preview.browser, imagePaths, path.join(OUTPUT_DIRECTORY, feature));
 }
 
+/** Concurrent calls share the `selectors` iterator, so each feature is captured once. */
+async function captureFeatures(preview, selectors) {
+	for (const selector of selectors) await captureFeature(preview, selector);
+}
+
 const requestedSelectors = process.argv.slice(2);
 const allFeatures = readdirSync(SCENES_URL).map((fileName) => path.basename(fileName, ".mjs"));
+const selectors = (requestedSelectors.length > 0 ? requestedSelectors : allFeatures).values();
 const preview = await startPreview();
 try {
-	for (const selector of requestedSelectors.length > 0 ? requestedSelectors : allFeatures) {
-		await captureFeature(preview, selector);
-	}
+	await Promise.all(
+		Array.from({ length: CONCURRENT_FEATURE_COUNT }, () => captureFeatures(preview, selectors)),
+	);
 } finally {
 	await preview.stop();
 }
