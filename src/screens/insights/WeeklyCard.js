@@ -2,10 +2,10 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 
-import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/IconButton";
 import { Card } from "../../components/layout/Card";
 import { Row } from "../../components/layout/Row";
+import { LiveText } from "../../components/LiveText";
 import { createPeriodFigures } from "../../domain/insights";
 import { joinParts } from "../../messages/format";
 import { formatWeek } from "../../messages/insights";
@@ -39,9 +39,12 @@ export function WeeklyCard({ weeks, onOpen }) {
 					isDisabled={selectedIndex === 0}
 					onPress={() => setSelectedIndex(selectedIndex - 1)}
 				/>
-				<AppText variant="rowTitle" isCentered aria-live="polite" style={styles.week}>
-					{formatWeek(weeks[selectedIndex])}
-				</AppText>
+				<LiveText
+					text={formatWeek(weeks[selectedIndex])}
+					variant="rowTitle"
+					isCentered
+					style={styles.week}
+				/>
 				<IconButton
 					icon="chevron-forward"
 					label="Next week"

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/layout/Row";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 
 const STATUSES = {
 	saved: { label: "Draft saved", icon: "checkmark", color: "textSecondary" },
@@ -11,8 +12,9 @@ const STATUSES = {
 
 export function DraftStatus({ status }) {
 	const { label, icon, color } = STATUSES[status];
+	useAnnouncement(status === "failed" && label);
 	return (
-		<Row aria-live="polite" gap="xs" style={styles.row}>
+		<Row gap="xs" style={styles.row}>
 			<Icon name={icon} size={15} color={color} />
 			<AppText variant="secondary" color={color} maxFontSizeMultiplier={1.3}>
 				{label}

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
 import { Card } from "../../../components/layout/Card";
 import { Row } from "../../../components/layout/Row";
+import { LiveText } from "../../../components/LiveText";
 import { countVertices } from "../../../domain/boundary";
 import { BOUNDARY_ERROR_MESSAGES } from "../../../messages/area";
 import { formatCount } from "../../../messages/format";
@@ -51,11 +51,13 @@ export function BoundaryHint(props) {
 		<Card style={styles.card}>
 			<Row>
 				<Icon name={icon} size={18} tone={tone ?? "accent"} />
-				<View aria-live="polite" style={styles.text}>
-					<AppText variant="secondaryStrong" tone={tone} maxFontSizeMultiplier={1.4}>
-						{text}
-					</AppText>
-				</View>
+				<LiveText
+					text={text}
+					variant="secondaryStrong"
+					tone={tone}
+					maxFontSizeMultiplier={1.4}
+					style={styles.text}
+				/>
 				{action && <Button variant="text" isCompact style={styles.action} {...action} />}
 			</Row>
 		</Card>

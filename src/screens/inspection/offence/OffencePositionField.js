@@ -7,6 +7,7 @@ import { Callout } from "../../../components/feedback/Callout";
 import { Field } from "../../../components/forms/Field";
 import { IconTile } from "../../../components/IconTile";
 import { Row } from "../../../components/layout/Row";
+import { LiveText } from "../../../components/LiveText";
 import { GpsFailureCallout } from "../../../components/maps/LocationCallouts";
 import { PositionPicker } from "../../../components/maps/PositionPicker";
 import { computeDistanceMetres } from "../../../domain/geo";
@@ -45,8 +46,8 @@ function GpsSummary({ position, onAdjust }) {
 	return (
 		<Row gap="md" wraps>
 			<IconTile icon="locate" tone={position ? "success" : "neutral"} />
-			<View aria-live="polite" style={styles.summary}>
-				<AppText variant="rowTitle">{position ? "GPS position" : "Finding your position…"}</AppText>
+			<View style={styles.summary}>
+				<LiveText text={position ? "GPS position" : "Finding your position…"} variant="rowTitle" />
 				<AppText variant="secondary" color="textSecondary">
 					{position ? formatCoordinates(position) : "Using the report's for now"}
 				</AppText>

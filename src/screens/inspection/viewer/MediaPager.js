@@ -1,9 +1,9 @@
 import { useRef, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 
-import { AppText } from "../../../components/AppText";
 import { IconButton } from "../../../components/IconButton";
 import { Row } from "../../../components/layout/Row";
+import { LiveText } from "../../../components/LiveText";
 import { spacing } from "../../../theme/metrics";
 import { MediaPage } from "./MediaPage";
 
@@ -67,9 +67,11 @@ export function MediaPager({ mediaList, index, getLabel, onIndexChange }) {
 						isDisabled={index === 0}
 						onPress={() => showPage(index - 1)}
 					/>
-					<AppText aria-live="polite" variant="rowTitle" color="onMedia">
-						{index + 1} of {mediaList.length}
-					</AppText>
+					<LiveText
+						text={`${index + 1} of ${mediaList.length}`}
+						variant="rowTitle"
+						color="onMedia"
+					/>
 					<IconButton
 						icon="chevron-forward"
 						label="Next"

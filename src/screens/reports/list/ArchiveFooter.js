@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { spacing } from "../../../theme/metrics";
 
 const STATE_MESSAGES = {
@@ -12,8 +13,9 @@ const STATE_MESSAGES = {
 
 /** The end of a search's results: what the archive search is doing, and how to continue it. */
 export function ArchiveFooter({ archive: { state, loadMore, retry } }) {
+	useAnnouncement(state === "failed" && STATE_MESSAGES.failed);
 	return (
-		<View aria-live="polite" style={styles.footer}>
+		<View style={styles.footer}>
 			{state in STATE_MESSAGES && (
 				<AppText variant="secondary" color="textSecondary" isCentered>
 					{STATE_MESSAGES[state]}
