@@ -1,19 +1,24 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { onlineManager, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
 
-import { useServices } from "./ServicesContext";
+import { useAdapters, useServices } from "./ServicesContext";
 
 const SessionContext = createContext(null);
 
 // Queries and mutations are for data that needs a connection. They fail at once, with a message.
 const QUERY_OPTIONS = {
-	queries: { networkMode: "always", retry: false, gcTime: Infinity },
+	queries: { networkMode: "always", retry: false, refetchOnReconnect: true, gcTime: Infinity },
 	mutations: { networkMode: "always", gcTime: Infinity },
 };
 
 function QueryProvider({ children }) {
+	const { network } = useAdapters();
 	const [client] = useState(() => new QueryClient({ defaultOptions: QUERY_OPTIONS }));
 	useEffect(() => () => client.clear(), [client]);
+	useEffect(
+		() => network.subscribe((isConnected) => onlineManager.setOnline(isConnected)),
+		[network],
+	);
 	return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
 

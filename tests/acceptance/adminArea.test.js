@@ -132,6 +132,20 @@ describe("the boundary editor", () => {
 		]);
 	});
 
+	test("loads by itself when the connection returns", async () => {
+		const area = await createSquareArea();
+		const device = await renderSignedInApp(area.admin);
+		await pressLabel("Admin");
+		await screen.findByText("Boundary");
+		await device.setConnected(false);
+		await pressButton(/^Boundary/);
+		await screen.findByText("Retry");
+
+		await device.setConnected(true);
+
+		expect(await screen.findByLabelText("Point 1")).toBeOnTheScreen();
+	});
+
 	test("refuses a shape that crosses itself until it is undone", async () => {
 		await openAdminEntry(await createSquareArea(), /^Boundary/);
 
