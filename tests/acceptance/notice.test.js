@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 
 import { formatDate } from "../../src/messages/format";
@@ -7,10 +7,14 @@ import { pressButton, pressLabel, pressText } from "../support/renderApp";
 
 const openNotice = () => pressLabel(/^Notice · /);
 
-async function openRecheckOffline({ area, report, device }) {
+async function placeExpiredNotice({ area, report }) {
 	const photo = await area.uploadPhoto(report, { purpose: "notice" });
 	const placedAt = addDays(new Date(), -8).toISOString();
 	await area.agent.post(`/reports/${report.id}/notice`, { photoId: photo.id, placedAt });
+}
+
+async function openRecheckOffline({ area, report, device }) {
+	await placeExpiredNotice({ area, report });
 	await pressLabel(/^Recheck · /);
 	await device.setConnected(false);
 }
@@ -44,6 +48,18 @@ test("a notice recorded offline reaches the server with its photo", async () => 
 	await device.setConnected(true);
 
 	await waitForReport({ notice: { photoId: expect.any(String) }, media: [{ purpose: "notice" }] });
+});
+
+test("a report shows its notice in an area that has turned notices off", async () => {
+	const { area, report } = await startInspection();
+	await screen.findByLabelText(/^Notice · /);
+	const { name, timezone, version } = await area.admin.get("/area");
+	await area.admin.put("/area", { name, timezone, version, noticePeriodDays: 0 });
+	await waitFor(() => expect(screen.queryByLabelText(/^Notice · /)).toBeNull());
+
+	await placeExpiredNotice({ area, report });
+
+	expect(await screen.findByLabelText(/^Notice · /)).toBeOnTheScreen();
 });
 
 test("a recheck shows the earlier photo", async () => {
