@@ -9,3 +9,6 @@ jest.mock(
 Object.setPrototypeOf(require("react-native"), {});
 
 Object.assign(globalThis, globalThis.nodeHttpGlobals);
+
+// A session's AbortSignal has a listener per service and per open request, which exceeds Node's 10.
+require("node:events").setMaxListeners(30);
