@@ -10,16 +10,15 @@ import { radii, spacing } from "../../theme/metrics";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 
-// Below the header, so that a toast never covers Back.
-const HEADER_CLEARANCE = 60;
 const NO_ANIMATION = { type: "timing", duration: 0 };
 
+/** Lies over the header, since below it a toast about one vehicle would cover the next one's plate. */
 function ToastCard({ tone, icon, message, isVisible }) {
 	const { colors } = useAppearance();
 	useAnnouncement(isVisible && message);
 
 	const surface = {
-		backgroundColor: colors.card,
+		backgroundColor: colors.tones[tone].fill,
 		borderColor: colors.tones[tone].outline,
 		boxShadow: colors.raisedShadow,
 	};
@@ -49,7 +48,7 @@ export function ToastHost(props) {
 	return (
 		<Toast
 			config={TOAST_CONFIG}
-			topOffset={top + HEADER_CLEARANCE}
+			topOffset={top + spacing.xs}
 			animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
 			{...props}
 		/>
@@ -79,11 +78,14 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: spacing.sm,
-		maxWidth: "90%",
+		alignSelf: "stretch",
+		marginHorizontal: spacing.sm,
 		paddingHorizontal: spacing.lg,
 		paddingVertical: spacing.md,
 		borderRadius: radii.button,
 		borderWidth: 1,
+		// The header's buttons stay usable beneath it.
+		pointerEvents: "none",
 	},
 	text: { flexShrink: 1 },
 });
