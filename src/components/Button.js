@@ -7,11 +7,13 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
+export const BUTTON_HEIGHT = 54;
+
 const VARIANTS = {
 	primary: { fill: "primary", outline: "primary", text: "onPrimary" },
 	secondary: { fill: "secondaryButton", outline: "outline", text: "text" },
 	destructive: { fill: "destructive", outline: "destructive", text: "onPrimary" },
-	floating: { fill: "card", outline: "outline", text: "accent", isRaised: true },
+	floating: { fill: "floatingButton", outline: "outline", text: "accent", isRaised: true },
 	text: { text: "accent" },
 	destructiveText: { text: "error" },
 };
@@ -64,7 +66,7 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "center",
 		gap: spacing.sm,
-		minHeight: 54,
+		minHeight: BUTTON_HEIGHT,
 		paddingHorizontal: spacing.lg,
 		paddingVertical: spacing.sm,
 		borderRadius: radii.button,

@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, radii } from "../theme/metrics";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-/** `isFloating` gives it a round card background, for use on a map. */
+/** `isFloating` gives it a round, raised background, for use on a map. */
 export function IconButton({ icon, label, color, isFloating, isDisabled, style, ...props }) {
 	const { colors } = useAppearance();
 	return (
@@ -14,7 +14,7 @@ export function IconButton({ icon, label, color, isFloating, isDisabled, style, 
 			disabled={Boolean(isDisabled)}
 			style={[
 				styles.button,
-				isFloating && { backgroundColor: colors.card, boxShadow: colors.raisedShadow },
+				isFloating && { backgroundColor: colors.floatingButton, boxShadow: colors.raisedShadow },
 				isDisabled && styles.disabled,
 				style,
 			]}

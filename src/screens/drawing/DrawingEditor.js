@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "../../components/Button";
+import { AppText } from "../../components/AppText";
+import { Button, BUTTON_HEIGHT } from "../../components/Button";
 import { Callout } from "../../components/feedback/Callout";
 import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { IconButton } from "../../components/IconButton";
@@ -71,12 +72,15 @@ export function DrawingEditor({ report }) {
 				</>
 			}
 			footer={
-				<Button
-					label={canSave ? "Save drawing" : "Draw on the outline to begin"}
-					isDisabled={!canSave}
-					isLoading={isLocked}
-					onPress={saveDrawing}
-				/>
+				canSave ? (
+					<Button label="Save drawing" isLoading={isLocked} onPress={saveDrawing} />
+				) : (
+					<View style={styles.hint}>
+						<AppText variant="rowTitle" color="textSecondary" isCentered>
+							Draw on the outline to begin
+						</AppText>
+					</View>
+				)
 			}
 		>
 			<View style={styles.content}>
@@ -110,5 +114,7 @@ export function DrawingEditor({ report }) {
 }
 
 const styles = StyleSheet.create({
+	// As tall as the button that replaces it, so that the canvas keeps its size.
+	hint: { minHeight: BUTTON_HEIGHT, justifyContent: "center" },
 	content: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
