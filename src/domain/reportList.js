@@ -35,11 +35,13 @@ export function countByFilter(reports, filters) {
 	return filters.map((filter) => ({ filter, count: countMatches(filter) }));
 }
 
-/** Leaves out each follow-up filter that has no reports, unless it is `selectedFilter`. */
-export function omitEmptyFollowUps(filterCounts, selectedFilter) {
-	return filterCounts.filter(
-		({ filter, count }) =>
-			count > 0 || filter === selectedFilter || !FOLLOW_UP_FILTERS.includes(filter),
+/** Leaves out each follow-up filter that none of `reports` matches, unless it is `selectedFilter`. */
+export function omitEmptyFollowUps(filters, reports, selectedFilter) {
+	return filters.filter(
+		(filter) =>
+			!FOLLOW_UP_FILTERS.includes(filter) ||
+			filter === selectedFilter ||
+			reports.some(FILTER_PREDICATES[filter]),
 	);
 }
 

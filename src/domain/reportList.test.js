@@ -15,19 +15,15 @@ test("an operator has no filter for a status that they cannot see", () => {
 });
 
 test("omitEmptyFollowUps leaves out an empty follow-up filter and keeps an empty status", () => {
-	const filterCounts = [
-		{ filter: "new", count: 0 },
-		{ filter: "rejected", count: 1 },
-		{ filter: "recheck", count: 0 },
-	];
+	const rejected = { ...OLDER, status: "inspected", approval: { decision: "rejected" } };
 
-	expect(omitEmptyFollowUps(filterCounts, "all")).toEqual(filterCounts.slice(0, 2));
+	const filters = omitEmptyFollowUps(["new", "rejected", "recheck"], [rejected], "all");
+
+	expect(filters).toEqual(["new", "rejected"]);
 });
 
 test("omitEmptyFollowUps keeps the selected filter", () => {
-	const filterCounts = [{ filter: "recheck", count: 0 }];
-
-	expect(omitEmptyFollowUps(filterCounts, "recheck")).toEqual(filterCounts);
+	expect(omitEmptyFollowUps(["recheck"], [], "recheck")).toEqual(["recheck"]);
 });
 
 test("the rejected filter drops a report that was submitted again", () => {

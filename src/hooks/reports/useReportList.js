@@ -21,11 +21,16 @@ export function useReportList({ query, filter, sort }) {
 
 	const sortedReports = useMemo(() => sortReports(reports, sort), [reports, sort]);
 	const searchResults = useMemo(() => searchReports(sortedReports, query), [sortedReports, query]);
+	// The search does not decide which filters are shown, so that they keep their positions.
+	const filters = useMemo(
+		() => omitEmptyFollowUps(listFilters(user.role), reports, filter),
+		[user.role, reports, filter],
+	);
 	const filterCounts = useMemo(
-		() => countByFilter(searchResults, listFilters(user.role)),
-		[searchResults, user.role],
+		() => countByFilter(searchResults, filters),
+		[searchResults, filters],
 	);
 	const matches = useMemo(() => filterReports(searchResults, filter), [searchResults, filter]);
 
-	return { reports, matches, filterCounts: omitEmptyFollowUps(filterCounts, filter) };
+	return { reports, matches, filterCounts };
 }
