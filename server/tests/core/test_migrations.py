@@ -15,8 +15,8 @@ from tests.support.databases import create_temporary_database
 
 
 @pytest.fixture
-def released_database_url():
-    """A database as release 1.0.0 left it."""
+def old_database_url():
+    """A database with cases, at revision 0005."""
     with create_temporary_database() as url:
         command.upgrade(create_alembic_config(url), "0005")
         with psycopg.connect(url) as connection:
@@ -41,21 +41,21 @@ def test_migrations_build_the_schema_of_the_models(database_url, capsys):
     assert "No new upgrade operations detected" in capsys.readouterr().out
 
 
-def test_upgrade_keeps_every_value_of_a_released_database(released_database_url):
-    engine = create_blocking_engine(released_database_url)
-    released_schema = MetaData()
-    released_schema.reflect(engine, only=lambda name, _: name != "alembic_version")
-    expected_rows = read_rows(engine, released_schema.tables.values())
+def test_upgrade_keeps_every_value_of_an_old_database(old_database_url):
+    engine = create_blocking_engine(old_database_url)
+    old_schema = MetaData()
+    old_schema.reflect(engine, only=lambda name, _: name != "alembic_version")
+    expected_rows = read_rows(engine, old_schema.tables.values())
 
-    migrate_database(released_database_url)
+    migrate_database(old_database_url)
 
-    assert read_rows(engine, released_schema.tables.values()) == expected_rows
+    assert read_rows(engine, old_schema.tables.values()) == expected_rows
 
 
-def test_reports_of_a_released_database_are_readable_after_the_upgrade(released_database_url):
-    migrate_database(released_database_url)
+def test_reports_of_an_old_database_are_readable_after_the_upgrade(old_database_url):
+    migrate_database(old_database_url)
 
-    with create_blocking_engine(released_database_url).connect() as connection:
+    with create_blocking_engine(old_database_url).connect() as connection:
         documents = connection.scalars(select(REPORT_DOCUMENT).select_from(Report)).all()
 
     statuses = {ReportResponse.model_validate_json(document).status for document in documents}
