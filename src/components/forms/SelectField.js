@@ -14,6 +14,7 @@ export function SelectField({ options, value, onChange, ...fieldProps }) {
 	const [isWheelOpen, setIsWheelOpen] = useState(false);
 	const { label, error } = fieldProps;
 	const hasWheel = Platform.OS === "ios";
+	const wheelProps = { themeVariant: isDark ? "dark" : "light", itemStyle: { color: colors.text } };
 
 	const picker = (
 		<Picker
@@ -21,9 +22,7 @@ export function SelectField({ options, value, onChange, ...fieldProps }) {
 			prompt={label}
 			selectedValue={value}
 			onValueChange={(selectedValue) => onChange(selectedValue)}
-			themeVariant={isDark ? "dark" : "light"}
-			itemStyle={{ color: colors.text }}
-			style={hasWheel ? undefined : styles.overlay}
+			{...(hasWheel ? wheelProps : { style: styles.overlay })}
 		>
 			{Object.entries(options).map(([optionValue, option]) => (
 				<Picker.Item key={optionValue} value={optionValue} label={option.label} />
