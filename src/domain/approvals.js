@@ -1,6 +1,6 @@
 import isEqual from "fast-deep-equal";
 
-import { computePlateKey } from "./duplicates";
+import { listPlateMatches } from "./duplicates";
 import { isReportOpen } from "./statuses";
 
 const LATE_COLLECTION_VISIBILITY_MS = 7 * 24 * 60 * 60 * 1000;
@@ -23,13 +23,8 @@ export function listLateCollections(reports, now = Date.now()) {
 
 /** Returns another open report that has `report`'s plate and a hold, or null. */
 export function findHeldDuplicate(report, reports) {
-	const plateKey = computePlateKey(report.sheet?.plate);
-	const isHeldDuplicate = (other) =>
-		other.hold &&
-		other.id !== report.id &&
-		isReportOpen(other) &&
-		computePlateKey(other.sheet?.plate) === plateKey;
-	return (plateKey && reports.find(isHeldDuplicate)) ?? null;
+	const heldReports = reports.filter(({ hold }) => hold);
+	return listPlateMatches(report, heldReports).find(isReportOpen) ?? null;
 }
 
 /** Returns why `user` cannot make `decision` ("own_submission", "held" or "plate_held"), or null. */

@@ -25,6 +25,13 @@ function getPlateKey({ sheet }) {
 	return plateKeyBySheet.get(sheet);
 }
 
+/** Returns the other `reports` that have `report`'s plate. */
+export function listPlateMatches(report, reports) {
+	const plateKey = getPlateKey(report);
+	if (!plateKey) return [];
+	return reports.filter((other) => other.id !== report.id && getPlateKey(other) === plateKey);
+}
+
 /** Returns the open reports within NEARBY_RADIUS_METRES of `position`, nearest first. */
 export function listNearbyReports(reports, position) {
 	// The latitude alone rules out most reports, without trigonometry.
@@ -37,8 +44,7 @@ export function listNearbyReports(reports, position) {
 /** Sorts the other `reports` that may be about `report`'s vehicle. None is in two lists. */
 export function findRelatedReports(report, reports) {
 	const others = reports.filter(({ id }) => id !== report.id);
-	const plateKey = getPlateKey(report);
-	const plateMatches = plateKey ? others.filter((other) => getPlateKey(other) === plateKey) : [];
+	const plateMatches = listPlateMatches(report, reports);
 	const nearby = isReportOpen(report) ? listNearbyReports(others, report) : [];
 	return {
 		samePlate: plateMatches.filter(isReportOpen),
