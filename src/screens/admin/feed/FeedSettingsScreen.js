@@ -2,7 +2,7 @@ import { useForm, useWatch } from "react-hook-form";
 
 import { OnlineButton } from "../../../components/feedback/OnlineButton";
 import { ChoiceList } from "../../../components/forms/ChoiceList";
-import { DiscardGuard } from "../../../components/forms/DiscardGuard";
+import { FormDiscardGuard } from "../../../components/forms/FormDiscardGuard";
 import { FormField } from "../../../components/forms/FormField";
 import { Card } from "../../../components/layout/Card";
 import { Screen } from "../../../components/layout/Screen";
@@ -16,7 +16,7 @@ import { FixMyStreetFields, PolledFeedFields } from "./ProtocolFields";
 export function FeedSettingsScreen({ route }) {
 	const { feed } = route.params;
 	const form = useForm({ defaultValues: createFeedFormValues(feed) });
-	const { isDirty, isSubmitting } = form.formState;
+	const { isSubmitting } = form.formState;
 	const { isSaved, markSaved } = useLeaveAfterSave();
 	const protocol = useWatch({ control: form.control, name: "protocol" });
 	const saveFeed = useSaveFeed();
@@ -45,7 +45,7 @@ export function FeedSettingsScreen({ route }) {
 				/>
 			</Card>
 			<ProtocolFields form={form} feed={feed} protocol={protocol} />
-			<DiscardGuard isActive={isDirty && !isSaved} />
+			<FormDiscardGuard control={form.control} isEnabled={!isSaved} />
 		</Screen>
 	);
 }

@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 import { EmailField } from "../../../components/account/EmailField";
 import { OnlineButton } from "../../../components/feedback/OnlineButton";
 import { ChoiceList } from "../../../components/forms/ChoiceList";
-import { DiscardGuard } from "../../../components/forms/DiscardGuard";
+import { FormDiscardGuard } from "../../../components/forms/FormDiscardGuard";
 import { FormField } from "../../../components/forms/FormField";
 import { Card } from "../../../components/layout/Card";
 import { Screen } from "../../../components/layout/Screen";
@@ -16,7 +16,7 @@ import { showSaveError } from "../showSaveError";
 
 export function NewInviteScreen({ route }) {
 	const form = useForm({ defaultValues: { email: "", role: route.params?.role ?? "agent" } });
-	const { isDirty, isSubmitting } = form.formState;
+	const { isSubmitting } = form.formState;
 	const { isSaved, markSaved } = useLeaveAfterSave();
 	const { data: users = [] } = useUsers();
 	const createInvite = useCreateInvite();
@@ -58,7 +58,7 @@ export function NewInviteScreen({ route }) {
 					options={ROLE_OPTIONS}
 				/>
 			</Card>
-			<DiscardGuard isActive={isDirty && !isSaved} />
+			<FormDiscardGuard control={form.control} isEnabled={!isSaved} />
 		</Screen>
 	);
 }

@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/feedback/Callout";
-import { DiscardGuard } from "../../../components/forms/DiscardGuard";
+import { FormDiscardGuard } from "../../../components/forms/FormDiscardGuard";
 import { FormField } from "../../../components/forms/FormField";
 import { PhotoField } from "../../../components/forms/PhotoField";
 import { Card } from "../../../components/layout/Card";
@@ -40,7 +40,7 @@ function NoticePeriodCard({ dayCount }) {
 function NoticeForm({ report }) {
 	const area = useArea();
 	const canRecord = useAvailableActions(report).recordNotice;
-	const { control, handleSubmit, formState } = useForm({ defaultValues: { photo: null } });
+	const { control, handleSubmit } = useForm({ defaultValues: { photo: null } });
 	const enqueue = useEnqueue({ successMessage: "Notice recorded" });
 	const { isSaved, markSaved } = useLeaveAfterSave();
 
@@ -86,7 +86,7 @@ function NoticeForm({ report }) {
 				/>
 			</Card>
 			{area && <NoticePeriodCard dayCount={area.noticePeriodDays} />}
-			<DiscardGuard isActive={formState.isDirty && !isSaved} />
+			<FormDiscardGuard control={control} isEnabled={!isSaved} />
 		</Screen>
 	);
 }
